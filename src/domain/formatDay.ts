@@ -1,0 +1,34 @@
+import { weakMapMemoize } from 'reselect';
+
+import type { Day } from './types';
+
+const DAY_FORMATS = {
+  medium: { year: 'numeric', month: 'short', day: 'numeric' },
+  full: { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' },
+  weekdayMedium: { weekday: 'short', year: 'numeric', month: 'short', day: 'numeric' },
+  monthDay: { month: 'short', day: 'numeric' },
+  monthYear: { year: 'numeric', month: 'long' },
+  monthYearShort: { year: 'numeric', month: 'short' },
+  monthShort: { month: 'short' },
+  monthNarrow: { month: 'narrow' },
+  weekdayLong: { weekday: 'long' },
+  weekdayShort: { weekday: 'short' },
+  weekdayNarrow: { weekday: 'narrow' },
+  year: { year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DayFormat = keyof typeof DAY_FORMATS;
+
+// Months and years in the app are Gregorian, so a locale's default calendar is overridden.
+const getDateFormatter = weakMapMemoize(
+  (locale: string, format: DayFormat) =>
+    new Intl.DateTimeFormat(locale, {
+      ...DAY_FORMATS[format],
+      calendar: 'gregory',
+      timeZone: 'UTC',
+    }),
+);
+
+export function formatDay(day: Day, locale: string, format: DayFormat = 'medium'): string {
+  return getDateFormatter(locale, format).format(new Date(day));
+}

@@ -1,0 +1,23 @@
+import type { GoalRecord, RecordsByMonth } from '../types';
+import { sumMonthByGoal } from './balances';
+import { filterRecords } from './recordQueries';
+
+/** Returns the months in which the goal has a record. The arrays still hold every goal's records. */
+export function pickGoalMonths(recordsByMonth: RecordsByMonth, goalId: string): RecordsByMonth {
+  return Object.fromEntries(
+    Object.entries(recordsByMonth).filter(([, records]) => sumMonthByGoal(records).has(goalId)),
+  );
+}
+
+/** Returns up to `limit` of the goal's records, newest first. */
+export function listGoalRecords(
+  recordsByMonth: RecordsByMonth,
+  goalId: string,
+  limit?: number,
+): GoalRecord[] {
+  return filterRecords(
+    pickGoalMonths(recordsByMonth, goalId),
+    (record) => record.goalId === goalId,
+    limit,
+  );
+}

@@ -1,0 +1,45 @@
+import { createRecord } from '../records/record';
+import type { AppData, ChangeContext, GoalRecord, RecurringRule } from '../types';
+import { listPendingOccurrences } from './occurrences';
+
+export interface CatchUp {
+  records: GoalRecord[];
+  /** The rules that posted, with `lastGeneratedDate` advanced. */
+  rules: RecurringRule[];
+}
+
+/** Computes every record due up to today. Rules of archived goals post nothing. */
+export function computeCatchUp(
+  data: Pick<AppData, 'goals' | 'rules'>,
+  context: ChangeContext,
+): CatchUp {
+  const activeGoalIds = new Set(data.goals.filter(({ archived }) => !archived).map(({ id }) => id));
+  const catchUp: CatchUp = { records: [], rules: [] };
+
+  for (const rule of data.rules) {
+    if (!activeGoalIds.has(rule.goalId)) continue;
+    const dueDays = listPendingOccurrences(rule, { from: rule.startDate, to: context.today });
+    if (dueDays.length === 0) continue;
+
+    const { id: recurringRuleId, goalId, type, amountMinor, categoryId, memo } = rule;
+    for (const date of dueDays) {
+      catchUp.records.push(
+        createRecord(
+          {
+            goalId,
+            type,
+            amountMinor,
+            categoryId,
+            memo,
+            date,
+            recurringRuleId,
+            occurrenceDate: date,
+          },
+          context,
+        ),
+      );
+    }
+    catchUp.rules.push({ ...rule, lastGeneratedDate: context.today });
+  }
+  return catchUp;
+}

@@ -1,0 +1,8 @@
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/** `maxLength` is in code points. */
+export function exceedsLength(text: string, maxLength: number): boolean {
+  return text.length > maxLength && countCodePoints(text) > maxLength;
+}

@@ -1,0 +1,18 @@
+export const validation = {
+  amountMissing: 'Enter an amount',
+  amountNotANumber: "That isn't a number. Use digits, like {{example}}",
+  amountNotAboveZero: 'The amount must be above zero',
+  amountTooManyDecimals: 'Too many decimals. {{currency}} has {{decimals}}',
+  amountOverLimit: 'Over the limit of {{limit}}',
+  amountOtherCurrency: 'That is another currency. This goal is in {{currency}}',
+  nameMissing: 'Enter a name',
+  nameTooLong: 'Use 40 characters or fewer',
+  memoTooLong: 'Use 2,000 characters or fewer',
+  dayInvalid: "That isn't a date",
+  dayTooEarly: 'The date must be in 1970 or later',
+  dayTooLate: 'The date must be before 2200',
+  dayTooFarAhead: 'The date can be at most 5 years ahead',
+  dayBeforeStart: "This can't be before the start date",
+  currencyChangeToZero: 'An amount in this goal would round to zero in this currency',
+  currencyChangeOverLimit: 'An amount in this goal would be over the limit in this currency',
+};
