@@ -1,0 +1,20 @@
+import '../src/constants/configureUnistyles';
+import './frame.css';
+
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { DevRoot } from './DevRoot';
+import { loadRequestedSample } from './sampleData/loadRequestedSample';
+
+const notice = document.body.appendChild(document.createElement('p'));
+notice.className = 'lock-notice';
+notice.textContent = 'Tuckaway is open in another tab. Close that tab to continue here.';
+
+// Storage supports one writer, so the lock is held until this tab closes.
+void navigator.locks.request('tuckaway-storage', async () => {
+  notice.remove();
+  await loadRequestedSample();
+  registerRootComponent(() => createElement(DevRoot));
+  await new Promise(() => undefined);
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldPathValue,
+  type FieldValues,
+  type RefCallBack,
+} from 'react-hook-form';
+
+import type { ValidationCode } from '../../domain/validation/checks';
+
+/** The props that connect an input to its value. */
+export interface FieldBinding<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+  errorCode?: ValidationCode;
+  /** Lets the form focus the first invalid input. */
+  inputRef?: RefCallBack;
+}
+
+interface FormFieldProps<Values extends FieldValues, Name extends FieldPath<Values>> {
+  control: Control<Values>;
+  name: Name;
+  children: (binding: FieldBinding<FieldPathValue<Values, Name>>) => ReactElement;
+}
+
+export function FormField<Values extends FieldValues, Name extends FieldPath<Values>>({
+  control,
+  name,
+  children,
+}: FormFieldProps<Values, Name>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return children({
+    value: field.value,
+    onChange: field.onChange,
+    errorCode: fieldState.error?.message as ValidationCode | undefined,
+    inputRef: field.ref,
+  });
+}

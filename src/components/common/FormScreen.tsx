@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useDialogs, type ConfirmationRequest } from '../../hooks/useDialogs';
+import type { Editor } from '../../hooks/useEditor';
+import { Button } from './Button';
+import { ErrorNotice } from './Notice';
+import { Screen } from './Screen';
+import { ScrollContent } from './ScrollContent';
+
+interface Deletion extends ConfirmationRequest {
+  onConfirm: () => void;
+}
+
+interface FormScreenProps<Values extends FieldValues> {
+  title: string;
+  editor: Editor<Values>;
+  saveLabel?: string;
+  onSave: (values: Values) => Promise<void>;
+  deletion?: Deletion;
+  children: ReactNode;
+}
+
+export function FormScreen<Values extends FieldValues>({
+  title,
+  editor,
+  saveLabel,
+  onSave,
+  deletion,
+  children,
+}: FormScreenProps<Values>): ReactElement {
+  const { t } = useTranslation();
+  const { requestConfirmation } = useDialogs();
+  const { errors } = useFormState({ control: editor.form.control });
+  const errorCount = Object.keys(errors).length;
+
+  async function confirmDeletion({ onConfirm, ...request }: Deletion): Promise<void> {
+    if (await requestConfirmation({ ...request, isDestructive: true })) onConfirm();
+  }
+
+  return (
+    <Screen
+      title={title}
+      actions={
+        deletion && [
+          {
+            label: deletion.confirmLabel,
+            icon: 'trash-outline',
+            onPress: () => confirmDeletion(deletion),
+          },
+        ]
+      }
+      footer={
+        <>
+          {editor.hasSaveFailed && <ErrorNotice message={t('common.saveFailed')} />}
+          {/* The invalid field may be scrolled out of view. */}
+          {errorCount > 0 && (
+            <ErrorNotice message={t('common.checkFields', { count: errorCount })} />
+          )}
+          <Button
+            label={saveLabel ?? t('common.save')}
+            onPress={editor.form.handleSubmit(onSave)}
+          />
+        </>
+      }
+    >
+      <FormProvider {...editor.form}>
+        <ScrollContent>{children}</ScrollContent>
+      </FormProvider>
+    </Screen>
+  );
+}

@@ -1,0 +1,101 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Switch } from 'react-native';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+
+import { ROLE_COLORS } from '../../constants/colors';
+import type { Tone } from '../../constants/themes';
+import { SIZES, SPACING } from '../../constants/tokens';
+import { useIsLargeText } from '../../hooks/useFontScale';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Layout';
+import { Touchable } from './Touchable';
+
+interface RowContentProps {
+  title: string;
+  description?: string;
+  value?: string;
+  valueTone?: Tone;
+  icon?: IconName;
+  /** Shown in the icon's position. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+}
+
+interface ListRowProps extends RowContentProps {
+  onPress: () => void;
+}
+
+interface SwitchRowProps extends Pick<RowContentProps, 'title' | 'description' | 'icon'> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+function RowContent({
+  title,
+  description,
+  value,
+  valueTone = 'muted',
+  icon,
+  leading,
+  trailing,
+  isDestructive,
+}: RowContentProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const valueText = value !== undefined && (
+    <AppText variant="label" tone={valueTone} style={!isLargeText && styles.inlineValue}>
+      {value}
+    </AppText>
+  );
+  return (
+    <Row gap={isLargeText ? 'sm' : 'md'} style={styles.content}>
+      {!isLargeText &&
+        (icon ? <Icon name={icon} tone={isDestructive ? 'expense' : 'accent'} /> : leading)}
+      <Column isFlexible>
+        <AppText tone={isDestructive ? 'expense' : 'text'}>{title}</AppText>
+        {description !== undefined && (
+          <AppText variant="small" tone="muted">
+            {description}
+          </AppText>
+        )}
+        {isLargeText && valueText}
+      </Column>
+      {!isLargeText && valueText}
+      {trailing}
+    </Row>
+  );
+}
+
+export function ListRow({ onPress, ...content }: ListRowProps): ReactElement {
+  const label = [content.title, content.value, content.description].filter(Boolean).join(', ');
+  return (
+    <Touchable label={label} onPress={() => onPress()}>
+      <RowContent trailing={<Icon name="chevron-forward" tone="muted" isSmall />} {...content} />
+    </Touchable>
+  );
+}
+
+export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): ReactElement {
+  const { theme } = useUnistyles();
+  return (
+    <RowContent
+      {...content}
+      trailing={
+        <Switch
+          aria-label={content.title}
+          value={value}
+          onValueChange={onChange}
+          hitSlop={SPACING.md}
+          thumbColor={ROLE_COLORS.light.page}
+          trackColor={{ true: theme.colors.accent, false: theme.colors.inputBorder }}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { minHeight: SIZES.header, paddingVertical: SPACING.sm },
+  inlineValue: { maxWidth: '50%' },
+});

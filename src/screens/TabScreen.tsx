@@ -1,0 +1,19 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../components/common/Screen';
+import type { TabParamList } from './routes';
+
+interface TabScreenProps {
+  name: keyof TabParamList;
+  children: ReactNode;
+}
+
+export function TabScreen({ name, children }: TabScreenProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t(`tabs.${name}`)} level="tab">
+      {children}
+    </Screen>
+  );
+}
