@@ -1,6 +1,6 @@
 import { createRecord } from '../records/record';
 import type { AppData, ChangeContext, GoalRecord, RecurringRule } from '../types';
-import { listPendingOccurrences } from './occurrences';
+import { listDueDays, listUnarchivedRules } from './rule';
 
 export interface CatchUp {
   records: GoalRecord[];
@@ -8,17 +8,15 @@ export interface CatchUp {
   rules: RecurringRule[];
 }
 
-/** Computes every record due up to today. Rules of archived goals post nothing. */
+/** Computes every record due up to today. */
 export function computeCatchUp(
   data: Pick<AppData, 'goals' | 'rules'>,
   context: ChangeContext,
 ): CatchUp {
-  const activeGoalIds = new Set(data.goals.filter(({ archived }) => !archived).map(({ id }) => id));
   const catchUp: CatchUp = { records: [], rules: [] };
 
-  for (const rule of data.rules) {
-    if (!activeGoalIds.has(rule.goalId)) continue;
-    const dueDays = listPendingOccurrences(rule, { from: rule.startDate, to: context.today });
+  for (const rule of listUnarchivedRules(data)) {
+    const dueDays = listDueDays(rule, context.today);
     if (dueDays.length === 0) continue;
 
     const { id: recurringRuleId, goalId, type, amountMinor, categoryId, memo } = rule;

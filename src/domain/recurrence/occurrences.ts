@@ -13,6 +13,10 @@ import {
 } from '../days';
 import type { Day, DayRange, RecurringRule, Schedule } from '../types';
 
+/** The fields of a rule that decide when it posts. */
+export type RuleTiming = Schedule &
+  Pick<RecurringRule, 'active' | 'lastGeneratedDate' | 'skippedDates'>;
+
 function* iterateMonthly(dayOfMonth: number, { from, to }: DayRange): Generator<Day> {
   for (let month = getMonth(from); month <= getMonth(to); month = addMonths(month, 1)) {
     const day = getDayInMonth(month, dayOfMonth);
@@ -50,7 +54,7 @@ export function iterateOccurrences(schedule: Schedule, range: DayRange): Generat
 
 /** Returns up to `limit` days in `range` that `rule` has yet to post. Empty for a paused rule. */
 export function listPendingOccurrences(
-  rule: RecurringRule,
+  rule: RuleTiming,
   range: DayRange,
   limit: number = Infinity,
 ): Day[] {
