@@ -12,6 +12,7 @@ export const SIZES = {
   disc: 40,
   largeDisc: 80,
   dot: 10,
+  smallDot: 6,
   stripe: 4,
   cardRing: 92,
   detailRing: 132,

@@ -47,3 +47,13 @@ export function groupBy<Item, Key>(
   }
   return groups;
 }
+
+/** Returns the id and sort order of the item `existingId`, or those of a new last item. */
+export function resolveIdentity(
+  items: readonly OrderedEntity[],
+  existingId: string | undefined,
+  createId: () => string,
+): OrderedEntity {
+  if (existingId === undefined) return { id: createId(), sortOrder: getNextSortOrder(items) };
+  return { id: existingId, sortOrder: requireById(items, existingId).sortOrder };
+}

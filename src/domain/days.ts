@@ -94,3 +94,19 @@ export function getWeekRange(day: Day, weekStart: WeekStart): DayRange {
   const from = addDays(day, -((getWeekday(day) - weekStart + DAYS_PER_WEEK) % DAYS_PER_WEEK));
   return { from, to: addDays(from, DAYS_PER_WEEK - 1) };
 }
+
+/** Returns the weekday numbers in display order. */
+export function listWeekdays(weekStart: WeekStart): number[] {
+  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => (weekStart + index) % DAYS_PER_WEEK);
+}
+
+export function listDays({ from, to }: DayRange): Day[] {
+  const firstEpochDay = toEpochDay(from);
+  return Array.from({ length: countDaysBetween(from, to) + 1 }, (_, offset) =>
+    fromEpochDay(firstEpochDay + offset),
+  );
+}
+
+export function listMonthsOfYear(year: number): Month[] {
+  return Array.from({ length: MONTHS_PER_YEAR }, (_, offset) => addMonths(`${year}-01`, offset));
+}

@@ -1,6 +1,9 @@
 import { weakMapMemoize } from 'reselect';
 
+import { addDays } from './days';
 import type { Day } from './types';
+
+const REFERENCE_SUNDAY = '1970-01-04';
 
 const DAY_FORMATS = {
   medium: { year: 'numeric', month: 'short', day: 'numeric' },
@@ -31,4 +34,9 @@ const getDateFormatter = weakMapMemoize(
 
 export function formatDay(day: Day, locale: string, format: DayFormat = 'medium'): string {
   return getDateFormatter(locale, format).format(new Date(day));
+}
+
+/** `weekday` 0 is Sunday. */
+export function formatWeekday(weekday: number, locale: string, format: DayFormat): string {
+  return formatDay(addDays(REFERENCE_SUNDAY, weekday), locale, format);
 }

@@ -6,3 +6,8 @@ export function countCodePoints(text: string): number {
 export function exceedsLength(text: string, maxLength: number): boolean {
   return text.length > maxLength && countCodePoints(text) > maxLength;
 }
+
+/** Two names are the same when their normalized forms are equal. */
+export function normalizeName(name: string): string {
+  return name.trim().replace(/\s+/g, ' ').normalize('NFC').toLowerCase();
+}

@@ -84,6 +84,7 @@ export interface RecurringRule extends Schedule {
   active: boolean;
   /** Occurrences up to and including this day are never generated again. */
   lastGeneratedDate: Day | null;
+  /** Occurrences that the user skipped or deleted. They stay excluded after a clock repair. */
   skippedDates: Day[];
 }
 

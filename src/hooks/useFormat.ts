@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDay, type DayFormat } from '../domain/formatDay';
+import { formatCompactAmount } from '../domain/money/formatCompact';
 import {
   formatMoney,
   formatNumber,
@@ -10,7 +11,9 @@ import {
 } from '../domain/money/formatMoney';
 import type { DecimalMark } from '../domain/money/parseAmount';
 import type { Total } from '../domain/money/total';
-import type { Day } from '../domain/types';
+import { formatPeriod, type PeriodUnit } from '../domain/reports/periods';
+import type { PeriodTotals } from '../domain/reports/periodTotals';
+import type { Day, DayRange } from '../domain/types';
 import type { ValidationCode } from '../domain/validation/checks';
 import { formatValidationError } from '../domain/validation/formatValidationError';
 import { useServices } from './useServices';
@@ -20,6 +23,9 @@ export interface Formatters {
   decimalMark: DecimalMark;
   formatMoney: (minor: Total, currency: string) => string;
   formatSignedMoney: (minor: Total, currency: string) => string;
+  formatCompactAmount: (minor: Total, currency: string) => string;
+  formatSavedAndSpent: (totals: PeriodTotals, currency: string) => string;
+  formatPeriod: (unit: PeriodUnit, range: DayRange) => string;
   formatNumber: (value: number) => string;
   formatPercent: (percent: number) => string;
   formatDay: (day: Day, format?: DayFormat) => string;
@@ -36,6 +42,13 @@ export function useFormat(): Formatters {
       decimalMark: getDecimalMark(locale),
       formatMoney: (minor, currency) => formatMoney(minor, currency, locale),
       formatSignedMoney: (minor, currency) => formatSignedMoney(minor, currency, locale),
+      formatCompactAmount: (minor, currency) => formatCompactAmount(minor, currency, t, locale),
+      formatSavedAndSpent: ({ saved, spent }, currency) =>
+        t('periods.savedAndSpent', {
+          saved: formatMoney(saved, currency, locale),
+          spent: formatMoney(spent, currency, locale),
+        }),
+      formatPeriod: (unit, range) => formatPeriod(unit, range, locale),
       formatNumber: (value) => formatNumber(value, locale),
       formatPercent: (value) => t('common.percent', { value }),
       formatDay: (day, format) => formatDay(day, locale, format),

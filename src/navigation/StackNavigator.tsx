@@ -2,13 +2,20 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useRecurringGeneration } from '../hooks/useRecurringGeneration';
+import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
+import { CategoryEditorScreen } from '../screens/categories/CategoryEditorScreen';
 import { GoalDetailScreen } from '../screens/goals/GoalDetailScreen';
 import { GoalEditorScreen } from '../screens/goals/GoalEditorScreen';
 import { GoalHistoryScreen } from '../screens/goals/GoalHistoryScreen';
 import { QuickItemEditorScreen } from '../screens/quickItems/QuickItemEditorScreen';
 import { QuickItemsScreen } from '../screens/quickItems/QuickItemsScreen';
 import { RecordEditorScreen } from '../screens/records/RecordEditorScreen';
+import { RuleEditorScreen } from '../screens/recurring/RuleEditorScreen';
+import { RulesScreen } from '../screens/recurring/RulesScreen';
+import { PeriodRecordsScreen } from '../screens/reports/PeriodRecordsScreen';
 import type { StackParamList } from '../screens/routes';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { withGoal } from '../screens/withGoal';
 import { TabNavigator } from './TabNavigator';
 
@@ -19,9 +26,12 @@ const GoalHistoryRoute = withGoal(GoalHistoryScreen);
 const RecordEditorRoute = withGoal(RecordEditorScreen);
 const QuickItemsRoute = withGoal(QuickItemsScreen);
 const QuickItemEditorRoute = withGoal(QuickItemEditorScreen);
+const RulesRoute = withGoal(RulesScreen);
+const RuleEditorRoute = withGoal(RuleEditorScreen);
 
 export function StackNavigator(): ReactElement {
   const isMotionReduced = useReducedMotion();
+  useRecurringGeneration();
   return (
     <Stack.Navigator
       screenOptions={{
@@ -37,6 +47,12 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="RecordEditor" component={RecordEditorRoute} />
       <Stack.Screen name="QuickItems" component={QuickItemsRoute} />
       <Stack.Screen name="QuickItemEditor" component={QuickItemEditorRoute} />
+      <Stack.Screen name="Rules" component={RulesRoute} />
+      <Stack.Screen name="RuleEditor" component={RuleEditorRoute} />
+      <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="PeriodRecords" component={PeriodRecordsScreen} />
+      <Stack.Screen name="Categories" component={CategoriesScreen} />
+      <Stack.Screen name="CategoryEditor" component={CategoryEditorScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { GoalsScreen } from '../screens/goals/GoalsScreen';
+import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import type { TabParamList } from '../screens/routes';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TabBar } from './TabBar';
@@ -12,6 +14,8 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Goals" component={GoalsScreen} />
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Reports" component={ReportsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

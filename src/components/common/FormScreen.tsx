@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDialogs, type ConfirmationRequest } from '../../hooks/useDialogs';
 import type { Editor } from '../../hooks/useEditor';
 import { Button } from './Button';
-import { ErrorNotice } from './Notice';
+import { ErrorNotice, Notice } from './Notice';
 import { Screen } from './Screen';
 import { ScrollContent } from './ScrollContent';
 
@@ -17,6 +17,8 @@ interface FormScreenProps<Values extends FieldValues> {
   title: string;
   editor: Editor<Values>;
   saveLabel?: string;
+  /** States a consequence of saving, directly above the button. */
+  saveNotice?: string;
   onSave: (values: Values) => Promise<void>;
   deletion?: Deletion;
   children: ReactNode;
@@ -26,6 +28,7 @@ export function FormScreen<Values extends FieldValues>({
   title,
   editor,
   saveLabel,
+  saveNotice,
   onSave,
   deletion,
   children,
@@ -53,6 +56,7 @@ export function FormScreen<Values extends FieldValues>({
       }
       footer={
         <>
+          {saveNotice !== undefined && <Notice message={saveNotice} />}
           {editor.hasSaveFailed && <ErrorNotice message={t('common.saveFailed')} />}
           {/* The invalid field may be scrolled out of view. */}
           {errorCount > 0 && (

@@ -32,6 +32,12 @@ interface SwitchRowProps extends Pick<RowContentProps, 'title' | 'description' |
   onChange: (value: boolean) => void;
 }
 
+// react-native-web reads `activeThumbColor` while the switch is on.
+const THUMB_COLORS = {
+  thumbColor: ROLE_COLORS.light.page,
+  activeThumbColor: ROLE_COLORS.light.page,
+};
+
 function RowContent({
   title,
   description,
@@ -87,7 +93,7 @@ export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): Reac
           value={value}
           onValueChange={onChange}
           hitSlop={SPACING.md}
-          thumbColor={ROLE_COLORS.light.page}
+          {...THUMB_COLORS}
           trackColor={{ true: theme.colors.accent, false: theme.colors.inputBorder }}
         />
       }

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 
 import type { GoalRecord } from '../../domain/types';
 import { LIST_CONTENT_STYLE } from '../common/ScrollContent';
@@ -11,6 +11,8 @@ interface RecordListProps extends Pick<
 > {
   records: readonly GoalRecord[];
   showsGoal?: boolean;
+  /** The list returns to the top when this changes. */
+  scrollResetKey?: string;
   onOpenRecord: (record: GoalRecord) => void;
 }
 
@@ -19,6 +21,7 @@ const INITIAL_ITEM_COUNT = 100;
 export function RecordList({
   records,
   showsGoal,
+  scrollResetKey,
   onOpenRecord,
   ...listProps
 }: RecordListProps): ReactElement {
@@ -26,8 +29,12 @@ export function RecordList({
   const [itemCount, setItemCount] = useState(INITIAL_ITEM_COUNT);
   const items = useMemo(() => records.slice(0, itemCount), [itemCount, records]);
 
+  const listRef = useRef<FlashListRef<GoalRecord>>(null);
+  useEffect(() => listRef.current?.scrollToTop(), [scrollResetKey]);
+
   return (
     <FlashList
+      ref={listRef}
       {...listProps}
       data={items}
       keyExtractor={({ id }) => id}

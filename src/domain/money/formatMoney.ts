@@ -57,9 +57,12 @@ export function formatMoney(minor: Total, currency: string, locale: string): str
   ).join('');
 }
 
-/** Prefixes "+" or "−". Zero has no sign. */
+/** Returns "+" or "−". Zero has no sign. */
+export function getSignPrefix(value: Total): string {
+  if (value === 0) return '';
+  return value > 0 ? '+' : '\u2212';
+}
+
 export function formatSignedMoney(minor: Total, currency: string, locale: string): string {
-  const magnitude = formatMoney(getAbsoluteTotal(minor), currency, locale);
-  if (minor === 0) return magnitude;
-  return (minor > 0 ? '+' : '\u2212') + magnitude;
+  return getSignPrefix(minor) + formatMoney(getAbsoluteTotal(minor), currency, locale);
 }

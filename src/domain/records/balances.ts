@@ -7,14 +7,16 @@ import { getSignedAmount } from './record';
 
 export type TotalsByGoal = ReadonlyMap<string, Total>;
 
-/** Returns each goal's net for one month. Memoized on the array, so a save sums one month. */
-export const sumMonthByGoal = weakMapMemoize((records: readonly GoalRecord[]): TotalsByGoal => {
+export function sumByGoal(records: readonly GoalRecord[]): TotalsByGoal {
   const totals = new Map<string, Total>();
   for (const record of records) {
     totals.set(record.goalId, addTotals(totals.get(record.goalId) ?? 0, getSignedAmount(record)));
   }
   return totals;
-});
+}
+
+/** Memoized on the month's array, so that a save sums only the month it changed. */
+export const sumMonthByGoal = weakMapMemoize(sumByGoal);
 
 /** A goal without records has no entry. */
 export function computeBalances(recordsByMonth: RecordsByMonth): TotalsByGoal {

@@ -1,5 +1,5 @@
 import { getMonth } from '../days';
-import type { GoalRecord, Month, RecordsByMonth } from '../types';
+import type { DayRange, GoalRecord, Month, RecordsByMonth } from '../types';
 
 /** Identifies a record. `date` lets a lookup start in the right month. */
 export type RecordKey = Pick<GoalRecord, 'id' | 'date'>;
@@ -7,6 +7,15 @@ export type RecordKey = Pick<GoalRecord, 'id' | 'date'>;
 /** Returns the months that have records, oldest first. */
 export function listMonths(recordsByMonth: RecordsByMonth): Month[] {
   return Object.keys(recordsByMonth).sort();
+}
+
+/** Returns the months that have records and overlap `range`, oldest first. */
+export function listMonthsInRange(recordsByMonth: RecordsByMonth, range: DayRange): Month[] {
+  const firstMonth = getMonth(range.from);
+  const lastMonth = getMonth(range.to);
+  return Object.keys(recordsByMonth)
+    .filter((month) => month >= firstMonth && month <= lastMonth)
+    .sort();
 }
 
 /** Returns every record, oldest first. */

@@ -8,7 +8,7 @@ import {
 import type { validation } from '../../locales/en/validation';
 import { addMonthsToDay, isValidDay, MONTHS_PER_YEAR } from '../days';
 import { exceedsLength } from '../text';
-import type { Day } from '../types';
+import type { Day, Schedule } from '../types';
 
 /** Each code is the key of its message. */
 export type ValidationCode = keyof typeof validation;
@@ -39,4 +39,19 @@ export function checkRecordDay(day: string, today: Day): ValidationCode | null {
 export function checkEndDay(endDay: string | null, startDay: Day): ValidationCode | null {
   if (endDay === null) return null;
   return checkDay(endDay) ?? (endDay < startDay ? 'dayBeforeStart' : null);
+}
+
+export function checkDayOfMonth(
+  dayOfMonth: number | null,
+  frequency: Schedule['frequency'],
+): ValidationCode | null {
+  const isInRange = dayOfMonth !== null && dayOfMonth >= 1 && dayOfMonth <= 31;
+  return frequency === 'monthly' && !isInRange ? 'dayOfMonthInvalid' : null;
+}
+
+export function checkWeekdays(
+  weekdays: readonly number[],
+  frequency: Schedule['frequency'],
+): ValidationCode | null {
+  return frequency === 'weekly' && weekdays.length === 0 ? 'weekdaysMissing' : null;
 }

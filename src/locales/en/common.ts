@@ -16,6 +16,12 @@ export const common = {
   noValue: '—',
   noDate: 'No date',
   percent: '{{value, number}}\u00a0%',
+  compact: {
+    thousand: '{{value}}K',
+    million: '{{value}}M',
+    billion: '{{value}}B',
+    trillion: '{{value}}T',
+  },
   labelledValue: '{{label}}: {{value}}',
   clearText: 'Clear text',
   selected: '{{label}}, selected',

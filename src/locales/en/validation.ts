@@ -13,6 +13,9 @@ export const validation = {
   dayTooLate: 'The date must be before 2200',
   dayTooFarAhead: 'The date can be at most 5 years ahead',
   dayBeforeStart: "This can't be before the start date",
+  dayOfMonthInvalid: 'Enter a day from 1 to 31',
+  weekdaysMissing: 'Choose at least one weekday',
+  categoryNameTaken: 'You already have a category with this name',
   currencyChangeToZero: 'An amount in this goal would round to zero in this currency',
   currencyChangeOverLimit: 'An amount in this goal would be over the limit in this currency',
 };

@@ -18,12 +18,14 @@ import { MAX_FONT_SIZES } from '../../constants/tokens';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectGoalQuickItems, selectRecentRecords } from '../../store/selectors/recordSelectors';
 import { useOpenRecord } from '../records/useOpenRecord';
+import { useSearchAction } from '../search/useSearchAction';
 import type { GoalRouteProps } from '../withGoal';
 import { useGoalMenu } from './useGoalMenu';
 
 export function GoalDetailScreen({ goal, navigation }: GoalRouteProps<'GoalDetail'>): ReactElement {
   const { t } = useTranslation();
   const goalId = goal.id;
+  const searchAction = useSearchAction(goalId);
   const menuAction = useGoalMenu(goal);
   const openRecord = useOpenRecord();
   const quickItems = useAppSelector((state) => selectGoalQuickItems(state, goalId));
@@ -32,7 +34,7 @@ export function GoalDetailScreen({ goal, navigation }: GoalRouteProps<'GoalDetai
   return (
     <Screen
       title={goal.name}
-      actions={[menuAction]}
+      actions={[searchAction, menuAction]}
       footer={
         <Row>
           <Column isFlexible>

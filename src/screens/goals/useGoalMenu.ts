@@ -31,6 +31,7 @@ export function useGoalMenu(goal: Goal): HeaderAction {
         icon: 'create-outline',
         onPress: () => navigate('GoalEditor', params),
       },
+      { label: t('rules.title'), icon: 'repeat', onPress: () => navigate('Rules', params) },
       {
         label: t('quickItems.title'),
         icon: 'flash-outline',

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/common/Card';
-import { FieldFrame } from '../../components/common/FieldFrame';
 import { Column } from '../../components/common/Layout';
-import { PillGroup } from '../../components/common/PillGroup';
+import { PillField } from '../../components/common/PillField';
 import { ThemeColorField } from '../../components/common/ThemeColorField';
 import { APPEARANCES } from '../../constants/themes';
 import { useSetting } from '../../hooks/useSetting';
@@ -17,16 +16,15 @@ export function LookSettings(): ReactElement {
     <Card title={t('settings.look')}>
       <Column gap="md">
         <ThemeColorField {...themeIndex} label={t('settings.themeColor')} />
-        <FieldFrame label={t('settings.appearance')}>
-          <PillGroup
-            {...appearance}
-            label={t('settings.appearance')}
-            options={APPEARANCES.map((value) => ({
-              value,
-              label: t(`settings.appearances.${value}`),
-            }))}
-          />
-        </FieldFrame>
+
+        <PillField
+          {...appearance}
+          label={t('settings.appearance')}
+          options={APPEARANCES.map((value) => ({
+            value,
+            label: t(`settings.appearances.${value}`),
+          }))}
+        />
       </Column>
     </Card>
   );

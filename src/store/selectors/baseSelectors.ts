@@ -8,6 +8,7 @@ import type {
   RecordsByMonth,
   RecurringRule,
   Settings,
+  WeekStart,
 } from '../../domain/types';
 import type { LoadStatus } from '../slices/runtimeSlice';
 import type { RootState } from '../types';
@@ -18,6 +19,7 @@ export const selectRecords = (state: RootState): RecordsByMonth => state.data.re
 export const selectCategories = (state: RootState): Category[] => state.data.categories;
 export const selectRules = (state: RootState): RecurringRule[] => state.data.rules;
 export const selectSettings = (state: RootState): Settings => state.data.settings;
+export const selectWeekStart = (state: RootState): WeekStart => state.data.settings.weekStart;
 export const selectToday = (state: RootState): Day => state.runtime.today;
 export const selectLoadStatus = (state: RootState): LoadStatus => state.runtime.loadStatus;
 export const selectGoalIdArgument = (_state: RootState, goalId: string): string => goalId;

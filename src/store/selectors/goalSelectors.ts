@@ -6,7 +6,13 @@ import type { Total } from '../../domain/money/total';
 import { computeBalances, sumRecordsAfter } from '../../domain/records/balances';
 import type { Goal, MilestonePercent } from '../../domain/types';
 import type { RootState } from '../types';
-import { selectGoals, selectRecords, selectToday } from './baseSelectors';
+import {
+  selectGoalIdArgument,
+  selectGoals,
+  selectRecords,
+  selectRules,
+  selectToday,
+} from './baseSelectors';
 
 export const selectActiveGoals = createSelector([selectGoals], (goals) =>
   goals.filter(({ archived }) => !archived),
@@ -41,3 +47,8 @@ export function selectPendingMilestone(state: RootState, goal: Goal): MilestoneP
   const { progressPercent } = selectGoalSummary(state, goal);
   return listPendingMilestones(state.data.milestones, goal.id, progressPercent).at(-1);
 }
+
+export const selectGoalRules = createSelector(
+  [selectRules, selectGoalIdArgument],
+  (rules, goalId) => rules.filter((rule) => rule.goalId === goalId),
+);

@@ -13,7 +13,7 @@ import { goalAdded, goalsReordered, goalUpdated } from '../slices/goalsSlice';
 import { milestoneShown } from '../slices/milestonesSlice';
 import { recordsChanged } from '../slices/recordsSlice';
 import type { AppThunk } from '../types';
-import { buildCatchUpActions } from './catchUpThunks';
+import { applyCatchUp, buildCatchUpActions } from './catchUpThunks';
 
 /** Resolves to the id of the new goal. */
 export function addGoal(fields: NewGoal, openingMinor: number = 0): AppThunk<Promise<string>> {
@@ -72,7 +72,7 @@ export function archiveGoal(goalId: string): AppThunk {
 export function unarchiveGoal(goalId: string): AppThunk {
   return commitData((data, context) => {
     const unarchived = applyActions(data, [goalUnarchived({ goalId, today: context.today })]);
-    return applyActions(unarchived, buildCatchUpActions(unarchived, context));
+    return applyCatchUp(unarchived, context);
   }, 'update');
 }
 

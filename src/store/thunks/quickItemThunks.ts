@@ -1,5 +1,5 @@
 import { resolveCategoryId } from '../../domain/categories/categoryRules';
-import { getNextSortOrder, requireById } from '../../domain/collections';
+import { requireById, resolveIdentity } from '../../domain/collections';
 import { toLocalDay } from '../../domain/days';
 import type { RecordKey } from '../../domain/records/recordQueries';
 import type { QuickItem } from '../../domain/types';
@@ -15,11 +15,9 @@ export function saveQuickItem(
 ): AppThunk {
   return commitChange(({ goals, categories, quickItems }, { createId }) => {
     requireById(goals, input.goalId);
-    const { id, sortOrder } = quickItemId
-      ? requireById(quickItems, quickItemId)
-      : { id: createId(), sortOrder: getNextSortOrder(quickItems) };
+    const identity = resolveIdentity(quickItems, quickItemId, createId);
     return [
-      quickItemSaved({ ...input, id, sortOrder, categoryId: resolveCategoryId(categories, input) }),
+      quickItemSaved({ ...input, ...identity, categoryId: resolveCategoryId(categories, input) }),
     ];
   });
 }

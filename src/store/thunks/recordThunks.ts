@@ -3,9 +3,11 @@ import { requireById } from '../../domain/collections';
 import { listLinkedRecords } from '../../domain/records/moveLinks';
 import { createRecord, editRecord } from '../../domain/records/record';
 import { findRecord, type RecordKey } from '../../domain/records/recordQueries';
+import { addSkippedDates } from '../../domain/recurrence/rule';
 import type { GoalRecord } from '../../domain/types';
 import { commitChange } from '../commit';
 import { recordsChanged } from '../slices/recordsSlice';
+import { ruleSaved } from '../slices/rulesSlice';
 import type { AppThunk } from '../types';
 
 export type RecordInput = Pick<
@@ -49,8 +51,12 @@ export function updateRecord(key: RecordKey, input: RecordInput): AppThunk {
 
 /** Deletes both records of a move. Does nothing when the record is already gone. */
 export function deleteRecord(key: RecordKey): AppThunk {
-  return commitChange(({ records }) => {
+  return commitChange(({ records, rules }) => {
     const record = findRecord(records, key);
-    return record ? [recordsChanged({ removed: listLinkedRecords(records, record) })] : [];
+    if (!record) return [];
+    const removal = recordsChanged({ removed: listLinkedRecords(records, record) });
+    const rule = rules.find(({ id }) => id === record.recurringRuleId);
+    if (!rule || !record.occurrenceDate) return [removal];
+    return [removal, ruleSaved(addSkippedDates(rule, [record.occurrenceDate]))];
   });
 }

@@ -1,0 +1,78 @@
+import { groupBy } from '../collections';
+import { listDays } from '../days';
+import { addTotals, subtractTotals, type Total } from '../money/total';
+import { listMonthsInRange } from '../records/recordQueries';
+import type { Day, DayRange, GoalRecord, RecordsByMonth } from '../types';
+import type { GoalScope } from './goalScope';
+
+export interface PeriodTotals {
+  saved: Total;
+  spent: Total;
+  net: Total;
+  recordCount: number;
+}
+
+/** The totals of one day, week or month within a longer period. */
+export interface PeriodBucket extends PeriodTotals {
+  range: DayRange;
+}
+
+/** Totals those of `records` that are in `scope`. Moves count only for a single goal. */
+export function computeTotals(
+  records: readonly GoalRecord[],
+  { goalIds, goal }: GoalScope,
+): PeriodTotals {
+  let saved: Total = 0;
+  let spent: Total = 0;
+  let recordCount = 0;
+  for (const record of records) {
+    if (!goalIds.has(record.goalId)) continue;
+    recordCount += 1;
+    if (record.moveId !== null && goal === null) continue;
+    if (record.type === 'saving') saved = addTotals(saved, record.amountMinor);
+    else spent = addTotals(spent, record.amountMinor);
+  }
+  return { saved, spent, net: subtractTotals(saved, spent), recordCount };
+}
+
+export function combineTotals(parts: readonly PeriodTotals[]): PeriodTotals {
+  const saved = parts.map((part) => part.saved).reduce(addTotals, 0);
+  const spent = parts.map((part) => part.spent).reduce(addTotals, 0);
+  const recordCount = parts.reduce((count, part) => count + part.recordCount, 0);
+  return { saved, spent, net: subtractTotals(saved, spent), recordCount };
+}
+
+/** Returns the records of `scope` within `range`, oldest first. */
+export function listPeriodRecords(
+  recordsByMonth: RecordsByMonth,
+  { goalIds }: GoalScope,
+  range: DayRange,
+): GoalRecord[] {
+  const { from, to } = range;
+  return listMonthsInRange(recordsByMonth, range).flatMap((month) =>
+    (recordsByMonth[month] ?? []).filter(
+      ({ goalId, date }) => date >= from && date <= to && goalIds.has(goalId),
+    ),
+  );
+}
+
+/** Returns one bucket for every day in `range`. */
+export function computeDailyTotals(
+  records: readonly GoalRecord[],
+  scope: GoalScope,
+  range: DayRange,
+): PeriodBucket[] {
+  const recordsByDay = groupBy(records, ({ date }): Day => date);
+  return listDays(range).map((day) => ({
+    range: { from: day, to: day },
+    ...computeTotals(recordsByDay.get(day) ?? [], scope),
+  }));
+}
+
+/** Returns the earliest bucket with the most saved, or undefined when nothing was saved. */
+export function findPeakSaving(buckets: readonly PeriodBucket[]): PeriodBucket | undefined {
+  return buckets.reduce<PeriodBucket | undefined>(
+    (peak, bucket) => (bucket.saved > (peak?.saved ?? 0) ? bucket : peak),
+    undefined,
+  );
+}

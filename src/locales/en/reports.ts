@@ -1,0 +1,46 @@
+export const periods = {
+  allGoals: 'All goals',
+  allGoalsIn: 'All goals · {{currency}}',
+  archivedGoal: '{{name}} (archived)',
+  saved: 'Saved',
+  spent: 'Spent',
+  net: 'Net',
+  previous: { week: 'Previous week', month: 'Previous month', year: 'Previous year' },
+  next: { week: 'Next week', month: 'Next month', year: 'Next year' },
+  savedAndSpent: 'Saved {{saved}}, spent {{spent}}',
+  noGoalsMessage: 'Your savings and expenses will show up here.',
+};
+
+export const calendar = {
+  chooseMonth: 'Choose a month',
+  addRecord: 'Add a record on {{date}}',
+  upcoming: 'Upcoming',
+  upcomingCount: '{{count, number}} upcoming',
+  emptyDay: 'No records on this day. Tap + to add one.',
+};
+
+export const reports = {
+  period: 'Period',
+  units: { month: 'Monthly', year: 'Yearly', week: 'Weekly' },
+  emptyTitle: 'No records in this period',
+  emptyMessage: 'Add a record, or look at another period.',
+  seeRecords: 'See records',
+  flowTitles: { day: 'Day by day', week: 'Last eight weeks', month: 'Month by month' },
+  savingsLegend: 'Savings ↑',
+  expensesLegend: 'Expenses ↓',
+  flowSummary: 'Saved {{saved}} and spent {{spent}} in all.',
+  flowPeak: 'Most saved: {{amount}} ({{period}}).',
+  categoriesTitle: 'Expenses by category',
+  categoriesSummary: '{{name}} took the most: {{amount}}, or {{percent}} of spending.',
+  categoriesExcluded: 'Leaves out {{amount}} of moves and corrections.',
+  balanceTitle: 'Balance over the year',
+  balanceSummary: 'The balance went from {{opening}} to {{closing}}.',
+  monthEndBalance: 'Month-end balance',
+  week: 'The week',
+  weekSoFar: 'This week so far',
+  change: 'Against the previous week',
+  topCategory: 'Top expense category',
+  noExpenses: 'No expenses this week.',
+  entryDays: 'Days with an entry',
+  entryDayCount: '{{count, number}} of 7',
+};
