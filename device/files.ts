@@ -2,7 +2,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { FileService, OutgoingFile, PickedFile } from '../src/services/types';
+import type { PickedFile } from '../src/domain/files/fileText';
+import type { FileService, OutgoingFile } from '../src/services/types';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
 // expo-document-picker copies picked files into this cache directory on both platforms.

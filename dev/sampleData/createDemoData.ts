@@ -79,6 +79,7 @@ export function createDemoData(today: Day): AppData {
       startDate,
       endDate: null,
       active: true,
+      isTopUp: false,
       lastGeneratedDate: null,
       skippedDates: [],
     };

@@ -57,3 +57,7 @@ export function resolveIdentity(
   if (existingId === undefined) return { id: createId(), sortOrder: getNextSortOrder(items) };
   return { id: existingId, sortOrder: requireById(items, existingId).sortOrder };
 }
+
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((existing) => existing !== item) : [...items, item];
+}

@@ -1,5 +1,5 @@
-import type { AppData } from '../../domain/types';
-import { assertStoredData, NewerFormatError } from './errors';
+import type { AppData } from './types';
+import { assertStoredData, NewerFormatError } from './storedDataErrors';
 
 export type Migration = (data: AppData) => AppData;
 

@@ -82,6 +82,8 @@ export interface RecurringRule extends Schedule {
   categoryId: string | null;
   memo: string;
   active: boolean;
+  /** Set on a rule that the forecast suggested on top of the pace. It never replaces a habit. */
+  isTopUp: boolean;
   /** Occurrences up to and including this day are never generated again. */
   lastGeneratedDate: Day | null;
   /** Occurrences that the user skipped or deleted. They stay excluded after a clock repair. */

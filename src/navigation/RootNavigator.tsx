@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { useAppSelector } from '../hooks/useAppStore';
-import { UnreadableDataScreen } from '../screens/recovery/UnreadableDataScreen';
 import { selectLoadStatus } from '../store/selectors/baseSelectors';
 import { NavigationRoot } from './NavigationRoot';
+import { RecoveryNavigator } from './RecoveryNavigator';
 import { StackNavigator } from './StackNavigator';
 
 interface RootNavigatorProps {
@@ -14,11 +14,11 @@ export function RootNavigator({ onRetryLoad }: RootNavigatorProps): ReactElement
   const loadStatus = useAppSelector(selectLoadStatus);
   if (loadStatus === 'loading') return null;
   return (
-    <NavigationRoot>
+    <NavigationRoot key={loadStatus}>
       {loadStatus === 'ready' ? (
         <StackNavigator />
       ) : (
-        <UnreadableDataScreen reason={loadStatus} onRetry={onRetryLoad} />
+        <RecoveryNavigator reason={loadStatus} onRetry={onRetryLoad} />
       )}
     </NavigationRoot>
   );

@@ -29,6 +29,11 @@ export type StackParamList = {
   PeriodRecords: RecordSelection;
   Categories: undefined;
   CategoryEditor: { categoryId?: string };
+  Import: undefined;
+  Restore: undefined;
+  MoveEditor: { goalId: string; recordKey?: RecordKey };
+  CorrectBalance: { goalId: string };
+  FinishGoal: { goalId: string };
 };
 
 export type AppNavigation = StackNavigationProp<StackParamList>;

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { PickedFile } from '../domain/files/fileText';
 import type { Appearance, Day, Timestamp } from '../domain/types';
 import type { WidgetSnapshot } from '../domain/widget/widgetSnapshot';
 
@@ -20,12 +21,6 @@ export interface OutgoingFile {
   mimeType: 'text/csv' | 'application/json';
   /** Written as UTF-8. */
   text: string;
-}
-
-export interface PickedFile {
-  name: string;
-  sizeBytes: number;
-  readBytes: () => Promise<Uint8Array>;
 }
 
 export interface FileService {

@@ -13,14 +13,14 @@ import type { AppThunk } from './types';
  * the queue, so it sees every earlier change. On rejection the published data is unchanged.
  */
 export function commitData(
-  computeData: (data: AppData, context: ChangeContext) => AppData,
+  computeData: (data: AppData, context: ChangeContext) => AppData | Promise<AppData>,
   mode: StagedWrite['mode'],
 ): AppThunk {
   return (dispatch, getState, { services, enqueueTask, flushStagedWrite }) =>
     enqueueTask(async () => {
       const now = services.getCurrentTime();
       const currentData = getState().data;
-      const data = computeData(currentData, {
+      const data = await computeData(currentData, {
         now,
         today: toLocalDay(now),
         createId: services.createId,

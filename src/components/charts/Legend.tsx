@@ -21,6 +21,7 @@ interface LegendProps {
 
 const MARKER_SIZES = {
   dot: { width: SIZES.dot, height: SIZES.dot },
+  smallDot: { width: SPACING.xs, height: SPACING.xs },
   horizontalLine: { width: SPACING.md, height: BORDERS.selected },
   verticalLine: { width: BORDERS.selected, height: SPACING.md },
 };

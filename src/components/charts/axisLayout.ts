@@ -77,7 +77,7 @@ export function computeAxisLayout(input: AxisInput): AxisLayout {
 
   const axisWidth =
     Math.max(...valueTicks.map(({ text }) => estimateTextWidth(text, fontSize))) + 2 * LABEL_GAP;
-  const x = scaleLinear([-0.5, pointCount - 0.5], [axisWidth, width]).clamp(true);
+  const x = scaleLinear([-0.5, pointCount - 0.5], [axisWidth, width - LABEL_GAP]).clamp(true);
   return {
     x,
     y,

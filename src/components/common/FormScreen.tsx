@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useDialogs, type ConfirmationRequest } from '../../hooks/useDialogs';
 import type { Editor } from '../../hooks/useEditor';
-import { Button } from './Button';
-import { ErrorNotice, Notice } from './Notice';
+import { Notice } from './Notice';
+import { SaveFooter } from './SaveFooter';
 import { Screen } from './Screen';
 import { ScrollContent } from './ScrollContent';
 
@@ -16,6 +16,7 @@ interface Deletion extends ConfirmationRequest {
 interface FormScreenProps<Values extends FieldValues> {
   title: string;
   editor: Editor<Values>;
+  /** Defaults to "Save". */
   saveLabel?: string;
   /** States a consequence of saving, directly above the button. */
   saveNotice?: string;
@@ -36,7 +37,6 @@ export function FormScreen<Values extends FieldValues>({
   const { t } = useTranslation();
   const { requestConfirmation } = useDialogs();
   const { errors } = useFormState({ control: editor.form.control });
-  const errorCount = Object.keys(errors).length;
 
   async function confirmDeletion({ onConfirm, ...request }: Deletion): Promise<void> {
     if (await requestConfirmation({ ...request, isDestructive: true })) onConfirm();
@@ -57,14 +57,11 @@ export function FormScreen<Values extends FieldValues>({
       footer={
         <>
           {saveNotice !== undefined && <Notice message={saveNotice} />}
-          {editor.hasSaveFailed && <ErrorNotice message={t('common.saveFailed')} />}
-          {/* The invalid field may be scrolled out of view. */}
-          {errorCount > 0 && (
-            <ErrorNotice message={t('common.checkFields', { count: errorCount })} />
-          )}
-          <Button
+          <SaveFooter
             label={saveLabel ?? t('common.save')}
-            onPress={editor.form.handleSubmit(onSave)}
+            hasSaveFailed={editor.hasSaveFailed}
+            invalidFieldCount={Object.keys(errors).length}
+            onSave={editor.form.handleSubmit(onSave)}
           />
         </>
       }

@@ -9,6 +9,7 @@ import type { Goal } from '../../domain/types';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useCountdownText } from '../../hooks/useCountdownText';
 import { useIsLargeText } from '../../hooks/useFontScale';
+import { useForecastHeadline } from '../../hooks/useForecastHeadline';
 import { useFormat } from '../../hooks/useFormat';
 import { useThemeColor } from '../../hooks/useThemeColor';
 import { selectGoalSummary } from '../../store/selectors/goalSelectors';
@@ -18,6 +19,7 @@ import { EmojiDisc } from '../common/EmojiDisc';
 import { FactList } from '../common/FactList';
 import { Column } from '../common/Layout';
 import { SpringTouchable } from '../common/SpringTouchable';
+import { ForecastLine } from '../forecast/ForecastLine';
 
 interface GoalCardProps {
   goal: Goal;
@@ -35,6 +37,7 @@ export const GoalCard = memo(function GoalCard({
   const isLargeText = useIsLargeText();
   const color = useThemeColor(goal.colorIndex);
   const summary = useAppSelector((state) => selectGoalSummary(state, goal));
+  const headline = useForecastHeadline(goal);
   const countdown = useCountdownText(goal, summary);
   const balance = formatMoney(summary.balance, goal.currency);
   const target = formatMoney(goal.targetMinor, goal.currency);
@@ -51,7 +54,11 @@ export const GoalCard = memo(function GoalCard({
 
   return (
     <View style={styles.container}>
-      <SpringTouchable label={label} onPress={() => onPress(goal)} style={styles.card}>
+      <SpringTouchable
+        label={headline ? `${label}, ${headline.text}` : label}
+        onPress={() => onPress(goal)}
+        style={styles.card}
+      >
         <View style={styles.stripe(color)} />
         <Column gap="md" style={styles.content}>
           <View style={styles.section(isLargeText)}>
@@ -86,6 +93,7 @@ export const GoalCard = memo(function GoalCard({
               />
             </Column>
           </View>
+          {headline && <ForecastLine {...headline} />}
         </Column>
       </SpringTouchable>
       <View style={styles.handle}>{reorderHandle}</View>

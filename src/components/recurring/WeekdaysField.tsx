@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { toggleItem } from '../../domain/collections';
 import { listWeekdays } from '../../domain/days';
 import { formatWeekday } from '../../domain/formatDay';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -19,14 +20,6 @@ export function WeekdaysField({
   const { locale } = useFormat();
   const weekStart = useAppSelector(selectWeekStart);
 
-  function toggleWeekday(weekday: number): void {
-    onChange(
-      value.includes(weekday)
-        ? value.filter((selected) => selected !== weekday)
-        : [...value, weekday],
-    );
-  }
-
   return (
     <FieldFrame label={t('rules.weekdays')} errorCode={errorCode}>
       <TilePicker
@@ -36,7 +29,7 @@ export function WeekdaysField({
           label: formatWeekday(weekday, locale, 'weekdayShort'),
         }))}
         selectedValues={value}
-        onPress={toggleWeekday}
+        onPress={(weekday) => onChange(toggleItem(value, weekday))}
         columnCount={4}
         isMultiSelect
       />

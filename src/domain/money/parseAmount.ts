@@ -32,6 +32,16 @@ function findDecimalIndex(numberText: string, decimalMark: DecimalMark): number 
   return numberText.indexOf(decimalMark) === index ? index : -1;
 }
 
+/** Returns the decimal mark that `text` implies, or null when it has no dot or comma. */
+export function inferDecimalMark(text: string): DecimalMark | 'ambiguous' | null {
+  const numberText = AMOUNT_PATTERN.exec(normalizeNumerals(text))?.[2] ?? '';
+  if (!/[.,]/.test(numberText)) return null;
+  const index = findDecimalIndex(numberText, '.');
+  if (index !== findDecimalIndex(numberText, ',')) return 'ambiguous';
+  const isComma = index === -1 ? numberText.includes('.') : numberText[index] === ',';
+  return isComma ? ',' : '.';
+}
+
 function parseMagnitude(numberText: string, format: AmountFormat): AmountResult {
   const decimalIndex = findDecimalIndex(numberText, format.decimalMark);
   const hasFraction = decimalIndex !== -1;
@@ -90,7 +100,7 @@ export function parseAmount(text: string, format: AmountFormat): AmountResult {
 
 /** For text that has passed validation. Throws otherwise. */
 export function requireAmount(text: string, format: AmountFormat): number {
-  const result = parseAmount(text, format);
+  const result = parseSignedAmount(text, format);
   if (result.error) throw new RangeError(`Invalid amount "${text}": ${result.error}`);
   return result.minor;
 }

@@ -1,6 +1,6 @@
-import type { GoalRecord, RecordsByMonth } from '../types';
+import type { DayRange, GoalRecord, RecordsByMonth } from '../types';
 import { sumMonthByGoal } from './balances';
-import { filterRecords } from './recordQueries';
+import { filterRecords, listPeriodRecords } from './recordQueries';
 
 /** Returns the months in which the goal has a record. The arrays still hold every goal's records. */
 export function pickGoalMonths(recordsByMonth: RecordsByMonth, goalId: string): RecordsByMonth {
@@ -20,4 +20,13 @@ export function listGoalRecords(
     (record) => record.goalId === goalId,
     limit,
   );
+}
+
+/** Returns the goal's records within `range`, oldest first. */
+export function listGoalRecordsInRange(
+  recordsByMonth: RecordsByMonth,
+  goalId: string,
+  range: DayRange,
+): GoalRecord[] {
+  return listPeriodRecords(recordsByMonth, new Set([goalId]), range);
 }

@@ -2,7 +2,7 @@ import { getMonth } from '../days';
 import { getDefaultCategoryId } from '../categories/categoryRules';
 import type { GoalRecord, RecordsByMonth } from '../types';
 import { applyRecordChanges } from './recordChanges';
-import { filterRecords } from './recordQueries';
+import { filterRecords, findRecord, type RecordKey } from './recordQueries';
 
 /** Returns both records of a move, or `record` alone when it is not part of one. */
 export function listLinkedRecords(
@@ -13,6 +13,18 @@ export function listLinkedRecords(
   return (recordsByMonth[getMonth(record.date)] ?? []).filter(
     ({ moveId }) => moveId === record.moveId,
   );
+}
+
+/** Returns the move that the record `key` is part of. */
+export function findMove(
+  recordsByMonth: RecordsByMonth,
+  key: RecordKey,
+): { source: GoalRecord; destination: GoalRecord } | undefined {
+  const record = findRecord(recordsByMonth, key);
+  const linkedRecords = record ? listLinkedRecords(recordsByMonth, record) : [];
+  const source = linkedRecords.find(({ type }) => type === 'expense');
+  const destination = linkedRecords.find(({ type }) => type === 'saving');
+  return source && destination && { source, destination };
 }
 
 export function unlinkMoveRecord(record: GoalRecord): GoalRecord {

@@ -33,6 +33,11 @@ export function editRecord(
   return { ...record, ...changes, updatedAt: Math.max(now, record.updatedAt + 1) };
 }
 
+/** Moves and balance corrections have no category and are not spending. */
+export function isAdjustment(kind: RecordKind): boolean {
+  return kind === 'move' || kind === 'correction';
+}
+
 export function getSignedAmount(entry: Pick<GoalRecord, 'type' | 'amountMinor'>): number {
   return entry.type === 'saving' ? entry.amountMinor : -entry.amountMinor;
 }

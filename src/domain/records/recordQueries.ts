@@ -53,3 +53,17 @@ export function findRecord(recordsByMonth: RecordsByMonth, key: RecordKey): Goal
     recordsByMonth[getMonth(key.date)]?.find(hasId) ?? filterRecords(recordsByMonth, hasId, 1)[0]
   );
 }
+
+/** Returns the records of `goalIds` within `range`, oldest first. */
+export function listPeriodRecords(
+  recordsByMonth: RecordsByMonth,
+  goalIds: ReadonlySet<string>,
+  range: DayRange,
+): GoalRecord[] {
+  const { from, to } = range;
+  return listMonthsInRange(recordsByMonth, range).flatMap((month) =>
+    (recordsByMonth[month] ?? []).filter(
+      ({ goalId, date }) => goalIds.has(goalId) && date >= from && date <= to,
+    ),
+  );
+}

@@ -5,6 +5,7 @@ import { normalizeNumerals } from '../money/digits';
 import { parseAmount, requireAmount, type AmountFormat } from '../money/parseAmount';
 import { multiplyTotal, type Total } from '../money/total';
 import { toEntryFormValues, type EntryFormValues } from '../records/recordForm';
+import { normalizeMemo } from '../text';
 import type { Day, RecurringRule, Schedule } from '../types';
 import { checkDay, checkDayOfMonth, checkMemo, checkWeekdays } from '../validation/checks';
 import { checkAmountText, createTest, createTextField, endDayField } from '../validation/fields';
@@ -14,6 +15,7 @@ export interface RuleFormValues extends EntryFormValues, Omit<Schedule, 'dayOfMo
   dayOfMonth: string;
   memo: string;
   active: boolean;
+  isTopUp: boolean;
 }
 
 export interface RulePreview {
@@ -76,6 +78,7 @@ export function toRuleFormValues(
     endDate,
     memo,
     active,
+    isTopUp: rule.isTopUp ?? false,
   };
 }
 
@@ -92,7 +95,7 @@ export function parseRuleForm(
   format: AmountFormat,
   goalId: string,
 ): RuleInput {
-  const { type, categoryId, active } = values;
+  const { type, categoryId, active, isTopUp } = values;
   const amountMinor = requireAmount(values.amount, format);
   return {
     ...parseSchedule(values),
@@ -100,7 +103,8 @@ export function parseRuleForm(
     type,
     amountMinor,
     categoryId,
-    memo: values.memo.trim(),
+    memo: normalizeMemo(values.memo),
+    isTopUp,
     active,
   };
 }

@@ -1,5 +1,6 @@
 import { OTHER_CATEGORY_ID } from '../categories/categoryRules';
 import { addTotals, subtractTotals, type Total } from '../money/total';
+import { isAdjustment } from '../records/record';
 import type { GoalRecord } from '../types';
 
 export interface CategoryShare {
@@ -8,9 +9,8 @@ export interface CategoryShare {
   percent: number;
 }
 
-/** Moves and balance corrections are not spending. */
 export function isSpending({ type, kind }: GoalRecord): boolean {
-  return type === 'expense' && kind !== 'move' && kind !== 'correction';
+  return type === 'expense' && !isAdjustment(kind);
 }
 
 /** Splits 100 in proportion to `amounts`, by largest remainder. Ties go to the earlier amount. */

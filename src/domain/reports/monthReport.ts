@@ -1,12 +1,12 @@
 import { getMonthRange } from '../days';
 import { subtractTotals, type Total } from '../money/total';
+import { listPeriodRecords } from '../records/recordQueries';
 import type { DayRange, Month, RecordsByMonth } from '../types';
 import { computeCategoryBreakdown, type CategoryShare } from './categoryBreakdown';
 import type { GoalScope } from './goalScope';
 import {
   combineTotals,
   computeDailyTotals,
-  listPeriodRecords,
   type PeriodBucket,
   type PeriodTotals,
 } from './periodTotals';
@@ -26,7 +26,7 @@ export function buildMonthReport(
   month: Month,
 ): MonthReport {
   const range = getMonthRange(month);
-  const records = listPeriodRecords(recordsByMonth, scope, range);
+  const records = listPeriodRecords(recordsByMonth, scope.goalIds, range);
   const days = computeDailyTotals(records, scope, range);
   const totals = combineTotals(days);
   const categories = computeCategoryBreakdown(records);

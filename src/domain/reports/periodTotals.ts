@@ -1,8 +1,7 @@
 import { groupBy } from '../collections';
 import { listDays } from '../days';
 import { addTotals, subtractTotals, type Total } from '../money/total';
-import { listMonthsInRange } from '../records/recordQueries';
-import type { Day, DayRange, GoalRecord, RecordsByMonth } from '../types';
+import type { Day, DayRange, GoalRecord } from '../types';
 import type { GoalScope } from './goalScope';
 
 export interface PeriodTotals {
@@ -40,20 +39,6 @@ export function combineTotals(parts: readonly PeriodTotals[]): PeriodTotals {
   const spent = parts.map((part) => part.spent).reduce(addTotals, 0);
   const recordCount = parts.reduce((count, part) => count + part.recordCount, 0);
   return { saved, spent, net: subtractTotals(saved, spent), recordCount };
-}
-
-/** Returns the records of `scope` within `range`, oldest first. */
-export function listPeriodRecords(
-  recordsByMonth: RecordsByMonth,
-  { goalIds }: GoalScope,
-  range: DayRange,
-): GoalRecord[] {
-  const { from, to } = range;
-  return listMonthsInRange(recordsByMonth, range).flatMap((month) =>
-    (recordsByMonth[month] ?? []).filter(
-      ({ goalId, date }) => date >= from && date <= to && goalIds.has(goalId),
-    ),
-  );
 }
 
 /** Returns one bucket for every day in `range`. */

@@ -6,13 +6,13 @@ import {
   subtractTotals,
   type Total,
 } from '../money/total';
+import { listPeriodRecords } from '../records/recordQueries';
 import type { Day, DayRange, RecordsByMonth } from '../types';
 import { computeCategoryBreakdown, type CategoryShare } from './categoryBreakdown';
 import type { GoalScope } from './goalScope';
 import {
   computeDailyTotals,
   computeTotals,
-  listPeriodRecords,
   type PeriodBucket,
   type PeriodTotals,
 } from './periodTotals';
@@ -44,10 +44,13 @@ export function buildWeekReport(
   const trend = Array.from({ length: TREND_WEEK_COUNT }, (_, index) => {
     const from = addDays(firstDay, (index + 1 - TREND_WEEK_COUNT) * DAYS_PER_WEEK);
     const range = { from, to: addDays(from, DAYS_PER_WEEK - 1) };
-    return { range, ...computeTotals(listPeriodRecords(recordsByMonth, scope, range), scope) };
+    return {
+      range,
+      ...computeTotals(listPeriodRecords(recordsByMonth, scope.goalIds, range), scope),
+    };
   });
   const [previous, { range, ...totals }] = trend.slice(-2) as [PeriodBucket, PeriodBucket];
-  const records = listPeriodRecords(recordsByMonth, scope, range);
+  const records = listPeriodRecords(recordsByMonth, scope.goalIds, range);
 
   return {
     range,

@@ -13,23 +13,25 @@ import type { Day, Schedule } from '../types';
 /** Each code is the key of its message. */
 export type ValidationCode = keyof typeof validation;
 
+type DayError = 'dayInvalid' | 'dayTooEarly' | 'dayTooLate';
+
 export function checkName(name: string): ValidationCode | null {
   const trimmedName = name.trim();
   if (trimmedName === '') return 'nameMissing';
   return exceedsLength(trimmedName, MAX_NAME_LENGTH) ? 'nameTooLong' : null;
 }
 
-export function checkMemo(memo: string): ValidationCode | null {
+export function checkMemo(memo: string): 'memoTooLong' | null {
   return exceedsLength(memo, MAX_MEMO_LENGTH) ? 'memoTooLong' : null;
 }
 
-export function checkDay(day: string): ValidationCode | null {
+export function checkDay(day: string): DayError | null {
   if (!isValidDay(day)) return 'dayInvalid';
   if (day < MIN_DAY) return 'dayTooEarly';
   return day > MAX_DAY ? 'dayTooLate' : null;
 }
 
-export function checkRecordDay(day: string, today: Day): ValidationCode | null {
+export function checkRecordDay(day: string, today: Day): DayError | 'dayTooFarAhead' | null {
   const isTooFarAhead =
     day > today && day > addMonthsToDay(today, MAX_RECORD_YEARS_AHEAD * MONTHS_PER_YEAR);
   return checkDay(day) ?? (isTooFarAhead ? 'dayTooFarAhead' : null);

@@ -1,5 +1,7 @@
 export * from './categories';
 export * from './common';
+export * from './files';
+export * from './forecast';
 export * from './goals';
 export * from './records';
 export * from './reports';

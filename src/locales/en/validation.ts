@@ -16,6 +16,8 @@ export const validation = {
   dayOfMonthInvalid: 'Enter a day from 1 to 31',
   weekdaysMissing: 'Choose at least one weekday',
   categoryNameTaken: 'You already have a category with this name',
+  moveSameGoal: 'Choose two different goals',
+  balanceUnchanged: 'That is already the balance',
   currencyChangeToZero: 'An amount in this goal would round to zero in this currency',
   currencyChangeOverLimit: 'An amount in this goal would be over the limit in this currency',
 };

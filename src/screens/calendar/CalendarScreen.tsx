@@ -11,7 +11,7 @@ import { EntryRow } from '../../components/records/EntryRow';
 import { RecordList } from '../../components/records/RecordList';
 import { getMonth } from '../../domain/days';
 import { getCalendarDay } from '../../domain/reports/calendarMonth';
-import { listPeriodRecords } from '../../domain/reports/periodTotals';
+import { listPeriodRecords } from '../../domain/records/recordQueries';
 import type { Day } from '../../domain/types';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useFormat } from '../../hooks/useFormat';
@@ -34,7 +34,7 @@ function CalendarContent({ scope }: ScopedContentProps): ReactElement {
   const month = useAppSelector((state) => selectCalendarMonth(state, scope, getMonth(day)));
   const allRecords = useAppSelector(selectRecords);
   const records = useMemo(
-    () => listPeriodRecords(allRecords, scope, { from: day, to: day }).reverse(),
+    () => listPeriodRecords(allRecords, scope.goalIds, { from: day, to: day }).reverse(),
     [allRecords, day, scope],
   );
   const selectedDay = getCalendarDay(month, day);

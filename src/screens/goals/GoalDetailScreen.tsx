@@ -4,11 +4,13 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
 import { Column, Row } from '../../components/common/Layout';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { SectionHeader } from '../../components/common/SectionHeader';
+import { ForecastCard } from '../../components/forecast/ForecastCard';
 import { BalanceOverview } from '../../components/goals/BalanceOverview';
 import { GoalMetrics } from '../../components/goals/GoalMetrics';
 import { MilestoneBanner } from '../../components/goals/MilestoneBanner';
@@ -16,6 +18,8 @@ import { QuickItemButton } from '../../components/goals/QuickItemButton';
 import { RecordRow } from '../../components/records/RecordRow';
 import { MAX_FONT_SIZES } from '../../constants/tokens';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { selectForecast } from '../../store/selectors/forecastSelectors';
+import { selectGoalSummary } from '../../store/selectors/goalSelectors';
 import { selectGoalQuickItems, selectRecentRecords } from '../../store/selectors/recordSelectors';
 import { useOpenRecord } from '../records/useOpenRecord';
 import { useSearchAction } from '../search/useSearchAction';
@@ -26,7 +30,11 @@ export function GoalDetailScreen({ goal, navigation }: GoalRouteProps<'GoalDetai
   const { t } = useTranslation();
   const goalId = goal.id;
   const searchAction = useSearchAction(goalId);
-  const menuAction = useGoalMenu(goal);
+  const canFinish = useAppSelector(
+    (state) => !goal.archived && selectGoalSummary(state, goal).status === 'reached',
+  );
+  const forecast = useAppSelector((state) => selectForecast(state, goal));
+  const menuAction = useGoalMenu(goal, canFinish);
   const openRecord = useOpenRecord();
   const quickItems = useAppSelector((state) => selectGoalQuickItems(state, goalId));
   const recentRecords = useAppSelector((state) => selectRecentRecords(state, goalId));
@@ -72,7 +80,27 @@ export function GoalDetailScreen({ goal, navigation }: GoalRouteProps<'GoalDetai
             onPress={() => navigation.navigate('QuickItemEditor', { goalId })}
           />
         </Row>
+        {canFinish && (
+          <Card title={t('finishing.offerTitle')}>
+            <AppText variant="caption" tone="muted">
+              {t('finishing.offerMessage')}
+            </AppText>
+            <Button
+              label={t('finishing.title')}
+              variant="tinted"
+              icon="trophy-outline"
+              onPress={() => navigation.navigate('FinishGoal', { goalId })}
+            />
+          </Card>
+        )}
         <GoalMetrics goal={goal} />
+        {forecast && (
+          <ForecastCard
+            goal={goal}
+            forecast={forecast}
+            onSelectPlan={(prefill) => navigation.navigate('RuleEditor', { goalId, prefill })}
+          />
+        )}
         <Column gap="xs">
           <SectionHeader
             title={t('goalDetail.recentRecords')}

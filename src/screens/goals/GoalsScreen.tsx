@@ -1,6 +1,7 @@
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { FloatingAddButton } from '../../components/common/FloatingAddButton';
 import { Column } from '../../components/common/Layout';
@@ -53,6 +54,13 @@ export function GoalsScreen({ navigation }: TabRouteProps<'Goals'>): ReactElemen
               action={{ label: t('goals.emptyAction'), onPress: openEditor }}
             />
             <GoalExamples onSelect={openEditor} />
+            {!hasGoals && (
+              <Button
+                label={t('restore.title')}
+                variant="plain"
+                onPress={() => navigation.navigate('Restore')}
+              />
+            )}
           </Column>
         }
       />

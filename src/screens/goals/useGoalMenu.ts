@@ -8,7 +8,7 @@ import { useDialogs, type MenuItem } from '../../hooks/useDialogs';
 import { archiveGoal, unarchiveGoal } from '../../store/thunks/goalThunks';
 import type { AppNavigation } from '../routes';
 
-export function useGoalMenu(goal: Goal): HeaderAction {
+export function useGoalMenu(goal: Goal, canFinish: boolean): HeaderAction {
   const { t } = useTranslation();
   const { navigate } = useNavigation<AppNavigation>();
   const { requestConfirmation, showMenu } = useDialogs();
@@ -37,9 +37,24 @@ export function useGoalMenu(goal: Goal): HeaderAction {
         icon: 'flash-outline',
         onPress: () => navigate('QuickItems', params),
       },
+      {
+        label: t('moves.title'),
+        icon: 'swap-horizontal',
+        onPress: () => navigate('MoveEditor', params),
+      },
+      {
+        label: t('corrections.title'),
+        icon: 'calculator-outline',
+        onPress: () => navigate('CorrectBalance', params),
+      },
+      canFinish && {
+        label: t('finishing.title'),
+        icon: 'trophy-outline',
+        onPress: () => navigate('FinishGoal', params),
+      },
       goal.archived
         ? {
-            label: t('goalDetail.unarchive'),
+            label: t(goal.reachedDate ? 'finishing.reopen' : 'goalDetail.unarchive'),
             icon: 'arrow-undo-outline',
             onPress: () => commit(unarchiveGoal(goal.id)),
           }

@@ -20,6 +20,7 @@ import {
   type RecordFormValues,
 } from '../../domain/records/recordForm';
 import { findRecord } from '../../domain/records/recordQueries';
+import { normalizeMemo } from '../../domain/text';
 import { useAppSelector, useInitialSelection } from '../../hooks/useAppStore';
 import { useEditor } from '../../hooks/useEditor';
 import { useFormat } from '../../hooks/useFormat';
@@ -52,7 +53,7 @@ export function RecordEditorScreen({ goal, route }: GoalRouteProps<'RecordEditor
   function saveRecord({ amount, ...fields }: RecordFormValues): Promise<void> {
     const input = {
       ...fields,
-      memo: fields.memo.trim(),
+      memo: normalizeMemo(fields.memo),
       amountMinor: requireAmount(amount, { currency, decimalMark }),
     };
     return record

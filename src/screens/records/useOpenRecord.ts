@@ -7,8 +7,11 @@ import type { AppNavigation } from '../routes';
 export function useOpenRecord(): (record: GoalRecord) => void {
   const navigation = useNavigation<AppNavigation>();
   return useCallback(
-    ({ id, date, goalId }) =>
-      navigation.navigate('RecordEditor', { goalId, recordKey: { id, date } }),
+    ({ id, date, goalId, kind }) =>
+      navigation.navigate(kind === 'move' ? 'MoveEditor' : 'RecordEditor', {
+        goalId,
+        recordKey: { id, date },
+      }),
     [navigation],
   );
 }

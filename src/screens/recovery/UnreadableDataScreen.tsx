@@ -13,9 +13,14 @@ import { shareRawData } from '../../store/thunks/storageThunks';
 interface UnreadableDataScreenProps {
   reason: 'unreadable' | 'newerFormat';
   onRetry: () => void;
+  onRestore: () => void;
 }
 
-export function UnreadableDataScreen({ reason, onRetry }: UnreadableDataScreenProps): ReactElement {
+export function UnreadableDataScreen({
+  reason,
+  onRetry,
+  onRestore,
+}: UnreadableDataScreenProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
@@ -37,6 +42,7 @@ export function UnreadableDataScreen({ reason, onRetry }: UnreadableDataScreenPr
             dispatch(shareRawData()).catch(() => showToast({ message: t('recovery.shareFailed') }))
           }
         />
+        <Button label={t('restore.title')} variant="tinted" onPress={onRestore} />
         <Button
           label={t('recovery.startAfresh')}
           variant="plain"

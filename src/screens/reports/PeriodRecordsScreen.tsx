@@ -6,7 +6,7 @@ import { ResultSummary } from '../../components/records/ResultSummary';
 import { EmptyPeriod } from '../../components/reports/EmptyPeriod';
 import { sumSignedAmounts } from '../../domain/records/balances';
 import { isSpending } from '../../domain/reports/categoryBreakdown';
-import { listPeriodRecords } from '../../domain/reports/periodTotals';
+import { listPeriodRecords } from '../../domain/records/recordQueries';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useFormat } from '../../hooks/useFormat';
 import { selectCategory, selectRecords } from '../../store/selectors/baseSelectors';
@@ -23,7 +23,7 @@ export function PeriodRecordsScreen({ route }: RouteProps<'PeriodRecords'>): Rea
   const category = useAppSelector((state) => selectCategory(state, categoryId));
   const records = useMemo(
     () =>
-      (scope ? listPeriodRecords(allRecords, scope, range) : [])
+      (scope ? listPeriodRecords(allRecords, scope.goalIds, range) : [])
         .filter((record) => !categoryId || (isSpending(record) && record.categoryId === categoryId))
         .reverse(),
     [allRecords, categoryId, range, scope],

@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { TabScreen } from '../TabScreen';
+import { DataSettings } from './DataSettings';
 import { GeneralSettings } from './GeneralSettings';
 import { LookSettings } from './LookSettings';
+import { WidgetSettings } from './WidgetSettings';
 
 export function SettingsScreen(): ReactElement {
   return (
@@ -11,6 +13,8 @@ export function SettingsScreen(): ReactElement {
       <ScrollContent>
         <LookSettings />
         <GeneralSettings />
+        <WidgetSettings />
+        <DataSettings />
       </ScrollContent>
     </TabScreen>
   );

@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../../services/types';
-import { assertStoredData } from './errors';
+import { assertStoredData } from '../../domain/storedDataErrors';
 import { getChunkKey } from './keys';
 
 /** Locates one JSON text that is stored in consecutive chunks. */

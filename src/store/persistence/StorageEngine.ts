@@ -1,10 +1,10 @@
 import type { AppData } from '../../domain/types';
 import type { KeyValueStorage } from '../../services/types';
 import { ChunkStore } from './ChunkStore';
-import { assertStoredData } from './errors';
+import { assertStoredData } from '../../domain/storedDataErrors';
 import { MARKER_KEY, ROOT_KEY } from './keys';
 import { listReferencedChunkIds, readLayout, writeLayout, type Layout } from './layout';
-import { FORMAT_VERSION, migrateData } from './migrations';
+import { FORMAT_VERSION, migrateData } from '../../domain/migrations';
 import { parseRoot, serializeRoot } from './root';
 import { getChunkIdLimit, scanStorage } from './storageScan';
 

@@ -2,7 +2,7 @@ import { shallowEqual } from 'react-redux';
 
 import type { AppData, Catalog, RecordsByMonth } from '../../domain/types';
 import { listChunkIds, type ChunkStore } from './ChunkStore';
-import { assertStoredData } from './errors';
+import { assertStoredData } from '../../domain/storedDataErrors';
 import { decodeRecords, encodeRecords } from './recordCodec';
 import type { Root } from './root';
 import { applyTail, buildTail, listChangedMonths } from './tail';

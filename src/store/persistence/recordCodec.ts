@@ -1,6 +1,6 @@
 import { getSignedAmount, RECORD_KINDS } from '../../domain/records/record';
 import type { GoalRecord } from '../../domain/types';
-import { assertStoredData } from './errors';
+import { assertStoredData } from '../../domain/storedDataErrors';
 
 type RecordRow = [
   id: string,

@@ -1,7 +1,7 @@
 import type { Catalog, Month } from '../../domain/types';
 import type { Segment } from './ChunkStore';
-import { assertStoredData } from './errors';
-import { assertSupportedVersion } from './migrations';
+import { assertStoredData } from '../../domain/storedDataErrors';
+import { assertSupportedVersion } from '../../domain/migrations';
 import type { Tail } from './tail';
 
 /** The one mutable value in storage. Writing it commits a change. */

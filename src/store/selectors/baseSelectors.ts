@@ -23,6 +23,7 @@ export const selectWeekStart = (state: RootState): WeekStart => state.data.setti
 export const selectToday = (state: RootState): Day => state.runtime.today;
 export const selectLoadStatus = (state: RootState): LoadStatus => state.runtime.loadStatus;
 export const selectGoalIdArgument = (_state: RootState, goalId: string): string => goalId;
+export const selectGoalArgument = (_state: RootState, goal: Goal): Goal => goal;
 
 function indexById<Item extends { id: string }>(items: Item[]): ReadonlyMap<string, Item> {
   return new Map(items.map((item) => [item.id, item]));

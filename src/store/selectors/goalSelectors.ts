@@ -2,11 +2,12 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { sumByCurrency, summarizeGoal } from '../../domain/goals/goalSummary';
 import { listPendingMilestones } from '../../domain/goals/milestones';
-import type { Total } from '../../domain/money/total';
+import { subtractTotals, type Total } from '../../domain/money/total';
 import { computeBalances, sumRecordsAfter } from '../../domain/records/balances';
 import type { Goal, MilestonePercent } from '../../domain/types';
 import type { RootState } from '../types';
 import {
+  selectGoalArgument,
   selectGoalIdArgument,
   selectGoals,
   selectRecords,
@@ -30,7 +31,7 @@ export function selectBalance(state: RootState, goal: Goal): Total {
 
 /** The result keeps its identity while the goal, its balance and the day are unchanged. */
 export const selectGoalSummary = createSelector(
-  [(_state: RootState, goal: Goal) => goal, selectBalance, selectToday],
+  [selectGoalArgument, selectBalance, selectToday],
   summarizeGoal,
 );
 
@@ -39,6 +40,10 @@ export const selectFutureNet = createSelector(
   [selectRecords, (_state: RootState, goal: Goal) => goal.id, selectToday],
   sumRecordsAfter,
 );
+
+export function selectBalanceToday(state: RootState, goal: Goal): Total {
+  return subtractTotals(selectBalance(state, goal), selectFutureNet(state, goal));
+}
 
 export const selectTotalsSaved = createSelector([selectActiveGoals, selectBalances], sumByCurrency);
 

@@ -4,7 +4,7 @@ import { REHYDRATE, type RehydrateAction } from 'redux-persist';
 import { MIN_DAY } from '../../constants/limits';
 import type { Day } from '../../domain/types';
 import { writeCommitted } from '../events';
-import { NewerFormatError } from '../persistence/errors';
+import { NewerFormatError } from '../../domain/storedDataErrors';
 
 export type LoadStatus = 'loading' | 'ready' | 'unreadable' | 'newerFormat';
 

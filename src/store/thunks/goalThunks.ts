@@ -1,10 +1,12 @@
+import { resolveCategoryId } from '../../domain/categories/categoryRules';
 import { requireById } from '../../domain/collections';
 import { getEarlierDay } from '../../domain/days';
 import { changeGoalCurrency } from '../../domain/goals/currencyChange';
 import { createGoal, type GoalChanges, type NewGoal } from '../../domain/goals/goal';
 import { listPendingMilestones } from '../../domain/goals/milestones';
+import { findReachedDay } from '../../domain/goals/reachedDay';
 import { createRecord } from '../../domain/records/record';
-import type { MilestonePercent } from '../../domain/types';
+import type { GoalRecord, MilestonePercent } from '../../domain/types';
 import { commitChange, commitData } from '../commit';
 import { applyActions } from '../dataReducer';
 import { goalDeleted, goalUnarchived } from '../events';
@@ -67,6 +69,35 @@ export function archiveGoal(goalId: string): AppThunk {
     ...buildCatchUpActions(data, context),
     goalUpdated({ id: goalId, archived: true, updatedAt: context.now }),
   ]);
+}
+
+/** Archives the goal and marks it as reached, with an optional final expense. */
+export function finishGoal(
+  goalId: string,
+  purchase: Pick<GoalRecord, 'amountMinor' | 'categoryId' | 'memo'> | null,
+): AppThunk {
+  return commitData((storedData, context) => {
+    const data = applyCatchUp(storedData, context);
+    const reachedDate = findReachedDay(
+      requireById(data.goals, goalId),
+      data.records,
+      context.today,
+    );
+    const expense =
+      purchase && ({ ...purchase, goalId, type: 'expense', date: context.today } as const);
+    const added = expense
+      ? [
+          createRecord(
+            { ...expense, categoryId: resolveCategoryId(data.categories, expense) },
+            context,
+          ),
+        ]
+      : [];
+    return applyActions(data, [
+      recordsChanged({ added }),
+      goalUpdated({ id: goalId, archived: true, reachedDate, updatedAt: context.now }),
+    ]);
+  }, 'update');
 }
 
 export function unarchiveGoal(goalId: string): AppThunk {

@@ -3,10 +3,11 @@ import type { AppData } from '../../domain/types';
 import { commitData } from '../commit';
 import { scanStorage } from '../persistence/storageScan';
 import type { AppThunk } from '../types';
+import { applyCatchUp } from './catchUpThunks';
 
-/** Replaces all data atomically, including data that could not be read. */
+/** Replaces all data atomically, including data that could not be read, and posts what is due. */
 export function replaceAllData(data: AppData): AppThunk {
-  return commitData(() => data, 'replace');
+  return commitData((_currentData, context) => applyCatchUp(data, context), 'replace');
 }
 
 export function deleteAllData(): AppThunk {

@@ -1,0 +1,10 @@
+import type { StackNavigationOptions } from '@react-navigation/stack';
+import { useReducedMotion } from 'react-native-reanimated';
+
+export function useStackScreenOptions(): StackNavigationOptions {
+  return {
+    headerShown: false,
+    cardStyle: { flex: 1 },
+    animation: useReducedMotion() ? 'none' : undefined,
+  };
+}
