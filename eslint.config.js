@@ -31,6 +31,7 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  { files: ['test/**/*.js'], languageOptions: { globals: { jest: 'readonly' } } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],

@@ -3,9 +3,13 @@ import './frame.css';
 
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import { DevRoot } from './DevRoot';
 import { loadRequestedSample } from './sampleData/loadRequestedSample';
+
+// Detaches inactive tabs, which is the default on phones.
+enableScreens();
 
 const notice = document.body.appendChild(document.createElement('p'));
 notice.className = 'lock-notice';

@@ -18,8 +18,8 @@ const DEMO_GOALS = [
     colorIndex: 0,
     targetMinor: 600_000,
     age: 400,
-    daysLeft: 240,
-    paydayMinor: 16_000,
+    daysLeft: 300,
+    paydayMinor: 18_000,
     entryRate: 0.6,
   },
   {
@@ -39,7 +39,7 @@ const DEMO_GOALS = [
     targetMinor: 140_000,
     age: 120,
     daysLeft: 75,
-    paydayMinor: 6000,
+    paydayMinor: 15_000,
     entryRate: 0.25,
   },
 ];

@@ -58,4 +58,11 @@ export const TYPE_SCALE = {
 export const LINE_HEIGHT_RATIO = 1.35;
 
 /** Limits of scaled text, so that figures and fixed-width controls still fit a 320-point screen. */
-export const MAX_FONT_SIZES = { text: 40, amount: 30, header: 22, cell: 20, compact: 15 } as const;
+export const MAX_FONT_SIZES = {
+  text: 40,
+  amount: 30,
+  paragraph: 26,
+  header: 22,
+  cell: 20,
+  compact: 15,
+} as const;

@@ -31,7 +31,7 @@ export function Button({
   return (
     <SpringTouchable
       label={label}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       disabled={disabled}
       style={styles.button(variant, tone)}
     >

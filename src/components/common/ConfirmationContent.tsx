@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { MAX_FONT_SIZES } from '../../constants/tokens';
 import type { ConfirmationRequest } from '../../hooks/useDialogs';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -24,7 +25,9 @@ export function ConfirmationContent({ request, onAnswer }: ConfirmationContentPr
   return (
     <>
       <ScrollView tabIndex={0} alwaysBounceVertical={false}>
-        <AppText tone="muted">{request.message}</AppText>
+        <AppText tone="muted" maxFontSize={MAX_FONT_SIZES.paragraph}>
+          {request.message}
+        </AppText>
       </ScrollView>
       <Column gap="sm">
         {request.isCancelFirst && cancelButton}

@@ -74,10 +74,14 @@ function RowContent({
 }
 
 export function ListRow({ onPress, ...content }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const label = [content.title, content.value, content.description].filter(Boolean).join(', ');
   return (
     <Touchable label={label} onPress={() => onPress()}>
-      <RowContent trailing={<Icon name="chevron-forward" tone="muted" isSmall />} {...content} />
+      <RowContent
+        trailing={!isLargeText && <Icon name="chevron-forward" tone="muted" isSmall />}
+        {...content}
+      />
     </Touchable>
   );
 }

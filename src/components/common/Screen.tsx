@@ -56,6 +56,7 @@ export function Screen({
           </View>
           <AppText
             role="heading"
+            aria-level={1}
             variant="subheading"
             align="center"
             numberOfLines={2}

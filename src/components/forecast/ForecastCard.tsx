@@ -51,7 +51,7 @@ export function ForecastCard({ goal, forecast, onSelectPlan }: ForecastCardProps
   const legendItems: LegendItem[] = [
     { label: t('forecast.soFar'), color, marker: 'horizontalLine' },
     { label: t('forecast.projection'), color, marker: 'smallDot' },
-    { label: t('goals.target'), color: colors.warning, marker: 'horizontalLine' },
+    { label: t('goals.target'), color: colors.text, marker: 'horizontalLine' },
   ];
   if (series.goalDateIndex !== null)
     legendItems.push({

@@ -36,7 +36,7 @@ export function ForecastChart({ goal, series, color }: ForecastChartProps): Reac
     >
       {(scales) => (
         <>
-          <TargetLine scales={scales} targetMinor={goal.targetMinor} color={colors.warning} />
+          <TargetLine scales={scales} targetMinor={goal.targetMinor} color={colors.text} />
           {goalDateIndex !== null && (
             <SeriesLine
               scales={scales}

@@ -44,7 +44,7 @@ export function BalanceChart({
       label: t('goals.target'),
       value: formatMoney(goal.targetMinor, currency),
     });
-    legendItems.push({ label, color: colors.warning, marker: 'horizontalLine' });
+    legendItems.push({ label, color: colors.text, marker: 'horizontalLine' });
   }
 
   return (
@@ -75,7 +75,7 @@ export function BalanceChart({
         {(scales) => (
           <>
             {goal && (
-              <TargetLine scales={scales} targetMinor={goal.targetMinor} color={colors.warning} />
+              <TargetLine scales={scales} targetMinor={goal.targetMinor} color={colors.text} />
             )}
             <SeriesLine scales={scales} points={points} color={colors.accent} variant="actual" />
             <Circle

@@ -2,7 +2,7 @@ import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 import { weakMapMemoize } from 'reselect';
 
-import { listMonthsOfYear, toLocalDay } from '../../days';
+import { addDays, listMonthsOfYear, toLocalDay } from '../../days';
 import { formatDay } from '../../formatDay';
 import { normalizeNumerals } from '../../money/digits';
 import { foldText } from '../../search/foldText';
@@ -13,6 +13,7 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 
 // With this reference, date-fns reads two-digit years as 1970 to 2069.
 const REFERENCE_DATE = new Date(2020, 0, 1);
+const SPREADSHEET_EPOCH = '1899-12-30';
 const TIME_PATTERN =
   /(?:t|\s+(?:at\s+)?)\d{1,2}:\d{2}(?::\d{2}(?:[.,]\d+)?)?\s*(?:[ap]\.?m\.?)?\s*[a-z]{0,4}\s*(?:[+-]\d{2}:?(?:\d{2})?)?/;
 const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|\(.\)/;
@@ -61,6 +62,12 @@ export function parseNormalizedDate(normalizedText: string, order: DateOrder): D
   if (pattern === undefined) return null;
   const date = parse(normalizedText, pattern, REFERENCE_DATE);
   return isValid(date) ? toLocalDay(date) : null;
+}
+
+/** Reads the day number that a spreadsheet saves for a date cell without a date format. */
+export function parseSerialDate(text: string): Day | null {
+  const serial = /^(\d{5})(?:[.,]\d+)?$/.exec(text)?.[1];
+  return serial === undefined ? null : addDays(SPREADSHEET_EPOCH, Number(serial));
 }
 
 export function dependsOnOrder(normalizedText: string): boolean {

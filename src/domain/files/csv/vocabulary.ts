@@ -43,7 +43,7 @@ const TYPE_WORDS: Record<RecordType, string[]> = {
 };
 
 export function parseTypeWord(text: string): RecordType | null {
-  const word = foldText(text);
+  const word = foldText(text).replace(/\.$/, '');
   if (TYPE_WORDS.saving.includes(word)) return 'saving';
   return TYPE_WORDS.expense.includes(word) ? 'expense' : null;
 }
