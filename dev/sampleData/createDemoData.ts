@@ -7,7 +7,8 @@ import { sumSignedAmounts } from '../../src/domain/records/balances';
 import { createRecord } from '../../src/domain/records/record';
 import { applyRecordChanges } from '../../src/domain/records/recordChanges';
 import { computeCatchUp } from '../../src/domain/recurrence/catchUp';
-import type { AppData, Day, QuickItem, RecurringRule } from '../../src/domain/types';
+import type { AppData, Day, QuickItem } from '../../src/domain/types';
+import { createPaydayRule } from './createPaydayRule';
 import { createRandom } from './random';
 import { createSampleFields } from './sampleRecords';
 
@@ -65,24 +66,13 @@ export function createDemoData(today: Day): AppData {
       context,
     );
     const goalId = goal.id;
-    const rule: RecurringRule = {
+    const rule = createPaydayRule({
       id: createId(),
       goalId,
-      type: 'saving',
       amountMinor: paydayMinor,
-      categoryId: 'salary',
-      memo: 'Payday',
-      frequency: 'monthly',
       dayOfMonth: 1 + 12 * data.goals.length,
-      weekdays: [],
-      everyWeeks: 1,
       startDate,
-      endDate: null,
-      active: true,
-      isTopUp: false,
-      lastGeneratedDate: null,
-      skippedDates: [],
-    };
+    });
 
     const { records, rules } = computeCatchUp({ goals: [goal], rules: [rule] }, context);
     records.push(

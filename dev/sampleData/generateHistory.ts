@@ -5,6 +5,7 @@ import { createInitialData } from '../../src/domain/initialData';
 import { createRecord } from '../../src/domain/records/record';
 import { groupRecordsByMonth } from '../../src/domain/records/recordChanges';
 import type { AppData, Day, Goal } from '../../src/domain/types';
+import { createPaydayRule } from './createPaydayRule';
 import { createRandom } from './random';
 import { createSampleFields } from './sampleRecords';
 
@@ -45,7 +46,7 @@ export function generateHistory({
     const fields = {
       name: `Goal ${index + 1}`,
       icon: random.pickItem(GOAL_ICONS),
-      targetMinor: Math.ceil(recordCount / goalCount + 100) * 600,
+      targetMinor: Math.ceil(recordCount / goalCount + 100) * 800,
       currency: 'USD',
       startDate,
       goalDate: addDays(today, random.nextInteger(30, 1000)),
@@ -77,6 +78,16 @@ export function generateHistory({
     ...initialData,
     goals,
     records: groupRecordsByMonth(records),
+    rules: goals.map(({ id: goalId }, index) =>
+      createPaydayRule({
+        id: random.createId(),
+        goalId,
+        amountMinor: 5000,
+        startDate: today,
+        lastGeneratedDate: today,
+        ...(index % 2 === 0 && { weekdays: [5] }),
+      }),
+    ),
     quickItems: goals.map(({ id: goalId }, sortOrder) => ({
       id: random.createId(),
       goalId,
