@@ -88,3 +88,13 @@ test('a legend row opens its records', async ({ app }) => {
   await app.press(/^Food/);
   await app.expectText('Food · January 2027', 'Lunch');
 });
+
+test('a tab shows a change that was made while it was hidden', async ({ app }) => {
+  await app.openTab('Reports');
+  await app.openTab('Goals');
+  await app.press(/^Bike/);
+  await app.addRecord('+ Saving', { Amount: '10' });
+  await app.press('Back');
+  await app.openTab('Reports');
+  await app.expectText('Saved $50.00');
+});

@@ -11,7 +11,7 @@ export const ROLE_COLORS = {
     muted: '#5C636A',
     saving: '#1B7332',
     expense: '#C02434',
-    warning: '#8A6100',
+    warning: '#875F00',
   },
   dark: {
     page: '#121212',

@@ -18,7 +18,7 @@ export const SIZES = {
   detailRing: 132,
   chartPlot: 220,
   smallChartPlot: 140,
-  /** Clears the tab bar, a pinned footer or the floating button. */
+  /** Clears the floating button. */
   bottomClearance: 88,
 } as const;
 

@@ -61,3 +61,8 @@ export function resolveIdentity(
 export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter((existing) => existing !== item) : [...items, item];
 }
+
+/** Copies whole arrays, where `flat` visits every item. */
+export function concatenateArrays<Item>(arrays: readonly (readonly Item[])[]): Item[] {
+  return ([] as Item[]).concat(...arrays);
+}

@@ -6,6 +6,10 @@ import type { Day, DayRange, Month, WeekStart } from './types';
 // Day arithmetic runs in UTC, where no day is skipped and every day has 24 hours.
 const MS_PER_DAY = 86_400_000;
 const DAY_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+const DAY_SUFFIXES = Array.from(
+  { length: 31 },
+  (_, index) => `-${String(index + 1).padStart(2, '0')}`,
+);
 
 export const DAYS_PER_WEEK = 7;
 export const MONTHS_PER_YEAR = 12;
@@ -100,11 +104,15 @@ export function listWeekdays(weekStart: WeekStart): number[] {
   return Array.from({ length: DAYS_PER_WEEK }, (_, index) => (weekStart + index) % DAYS_PER_WEEK);
 }
 
+/** Joins strings instead of formatting a Date per day, which would dominate a month's report. */
 export function listDays({ from, to }: DayRange): Day[] {
-  const firstEpochDay = toEpochDay(from);
-  return Array.from({ length: countDaysBetween(from, to) + 1 }, (_, offset) =>
-    fromEpochDay(firstEpochDay + offset),
-  );
+  const days: Day[] = [];
+  for (let month = getMonth(from); month <= getMonth(to); month = addMonths(month, 1)) {
+    const first = month === getMonth(from) ? getDayOfMonth(from) : 1;
+    const last = month === getMonth(to) ? getDayOfMonth(to) : countDaysInMonth(month);
+    for (const suffix of DAY_SUFFIXES.slice(first - 1, last)) days.push(month + suffix);
+  }
+  return days;
 }
 
 export function listMonthsOfYear(year: number): Month[] {

@@ -1,5 +1,6 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { TFunction } from 'i18next';
+import { I18nContext } from 'react-i18next';
+import { weakMapMemoize } from 'reselect';
 
 import { formatDay, type DayFormat } from '../domain/formatDay';
 import { formatCompactAmount } from '../domain/money/formatCompact';
@@ -16,9 +17,10 @@ import type { PeriodTotals } from '../domain/reports/periodTotals';
 import type { Day, DayRange } from '../domain/types';
 import type { ValidationCode } from '../domain/validation/checks';
 import { formatValidationError } from '../domain/validation/formatValidationError';
+import { useRequiredContext } from './useRequiredContext';
 import { useServices } from './useServices';
 
-export interface Formatters {
+interface Formatters {
   locale: string;
   decimalMark: DecimalMark;
   formatMoney: (minor: Total, currency: string) => string;
@@ -32,28 +34,28 @@ export interface Formatters {
   formatValidationError: (code: ValidationCode, currency?: string) => string;
 }
 
-/** Formatters bound to the device's locale. */
-export function useFormat(): Formatters {
-  const { t } = useTranslation();
-  const locale = useServices().locale.languageTag;
-  return useMemo(
-    () => ({
-      locale,
-      decimalMark: getDecimalMark(locale),
-      formatMoney: (minor, currency) => formatMoney(minor, currency, locale),
-      formatSignedMoney: (minor, currency) => formatSignedMoney(minor, currency, locale),
-      formatCompactAmount: (minor, currency) => formatCompactAmount(minor, currency, t, locale),
-      formatSavedAndSpent: ({ saved, spent }, currency) =>
-        t('periods.savedAndSpent', {
-          saved: formatMoney(saved, currency, locale),
-          spent: formatMoney(spent, currency, locale),
-        }),
-      formatPeriod: (unit, range) => formatPeriod(unit, range, locale),
-      formatNumber: (value) => formatNumber(value, locale),
-      formatPercent: (value) => t('common.percent', { value }),
-      formatDay: (day, format) => formatDay(day, locale, format),
-      formatValidationError: (code, currency) => formatValidationError(t, locale, code, currency),
+const getFormatters = weakMapMemoize((t: TFunction, locale: string): Formatters => ({
+  locale,
+  decimalMark: getDecimalMark(locale),
+  formatMoney: (minor, currency) => formatMoney(minor, currency, locale),
+  formatSignedMoney: (minor, currency) => formatSignedMoney(minor, currency, locale),
+  formatCompactAmount: (minor, currency) => formatCompactAmount(minor, currency, t, locale),
+  formatSavedAndSpent: ({ saved, spent }, currency) =>
+    t('periods.savedAndSpent', {
+      saved: formatMoney(saved, currency, locale),
+      spent: formatMoney(spent, currency, locale),
     }),
-    [locale, t],
+  formatPeriod: (unit, range) => formatPeriod(unit, range, locale),
+  formatNumber: (value) => formatNumber(value, locale),
+  formatPercent: (value) => t('common.percent', { value }),
+  formatDay: (day, format) => formatDay(day, locale, format),
+  formatValidationError: (code, currency) => formatValidationError(t, locale, code, currency),
+}));
+
+/** Formatters bound to the device's locale. All components share one instance. */
+export function useFormat(): Formatters {
+  return getFormatters(
+    useRequiredContext(I18nContext, 'I18nContext').i18n.t,
+    useServices().locale.languageTag,
   );
 }

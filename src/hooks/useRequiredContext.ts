@@ -1,10 +1,10 @@
 import { use, type Context } from 'react';
 
 export function useRequiredContext<Value>(
-  context: Context<Value | null>,
+  context: Context<Value>,
   contextName: string,
-): Value {
+): NonNullable<Value> {
   const value = use(context);
-  if (value === null) throw new Error(`${contextName} has no provider`);
+  if (!value) throw new Error(`${contextName} has no provider`);
   return value;
 }

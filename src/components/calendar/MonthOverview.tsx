@@ -45,10 +45,7 @@ export function MonthOverview({
 
   return (
     <Column gap="sm" style={styles.overview}>
-      <GoalScopeBar
-        scope={scope}
-        onShowToday={day === today ? undefined : () => onSelectDay(null)}
-      />
+      <GoalScopeBar scope={scope} onShowToday={() => onSelectDay(null)} />
       <PeriodPager
         unit="month"
         range={getMonthRange(getMonth(day))}

@@ -18,9 +18,16 @@ interface AppTextProps extends TextProps {
   /** "page" is for text on a filled colour. */
   tone?: Tone | 'page';
   align?: 'auto' | 'center' | 'right';
-  /** Uses tabular figures. */
+  /** Uses tabular figures, and limits the size of a long figure so that it stays whole. */
   isNumeric?: boolean;
   maxFontSize?: number;
+}
+
+// The font size times the character count that fits a card on a 320-point screen.
+const FIGURE_SIZE_BUDGET = 400;
+
+function getMaxFigureSize(figure: string): number {
+  return Math.min(Math.floor(FIGURE_SIZE_BUDGET / figure.length), MAX_FONT_SIZES.text);
 }
 
 export function AppText({
@@ -28,7 +35,8 @@ export function AppText({
   tone = 'text',
   align = 'auto',
   isNumeric = false,
-  maxFontSize = isNumeric ? MAX_FONT_SIZES.amount : MAX_FONT_SIZES.text,
+  children,
+  maxFontSize = isNumeric ? getMaxFigureSize(String(children)) : MAX_FONT_SIZES.text,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
@@ -43,7 +51,9 @@ export function AppText({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {children}
+    </Text>
   );
 }
 
@@ -60,6 +70,7 @@ const styles = StyleSheet.create((theme) => ({
     color: theme.colors[tone],
     textAlign,
     flexShrink: 1,
+    minWidth: 0,
   }),
   numeric: { fontVariant: ['tabular-nums'] },
 }));

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,7 @@ import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { MenuRow } from './MenuRow';
 import { SearchInput } from './SearchInput';
+import { VirtualList } from './VirtualList';
 
 interface CurrencyDialogProps {
   title: string;
@@ -33,11 +33,10 @@ export function CurrencyDialog({
   return (
     <Dialog title={title} onDismiss={onClose} isFullHeight>
       <SearchInput label={t('common.searchCurrencies')} value={query} onChange={setQuery} />
-      <FlashList
+      <VirtualList
         data={searchCurrencies(query, value)}
         keyExtractor={(code) => code}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
+
         ListEmptyComponent={<AppText tone="muted">{t('common.noCurrencies')}</AppText>}
         renderItem={({ item: code }) => (
           <MenuRow

@@ -25,16 +25,24 @@ interface FormFieldProps<Values extends FieldValues, Name extends FieldPath<Valu
   children: (binding: FieldBinding<FieldPathValue<Values, Name>>) => ReactElement;
 }
 
+/** Without `control`, it binds to the enclosing form. */
+export function useFieldBinding<Values extends FieldValues, Name extends FieldPath<Values>>(
+  name: Name,
+  control?: Control<Values>,
+): FieldBinding<FieldPathValue<Values, Name>> {
+  const { field, fieldState } = useController({ control, name });
+  return {
+    value: field.value,
+    onChange: field.onChange,
+    errorCode: fieldState.error?.message as ValidationCode | undefined,
+    inputRef: field.ref,
+  };
+}
+
 export function FormField<Values extends FieldValues, Name extends FieldPath<Values>>({
   control,
   name,
   children,
 }: FormFieldProps<Values, Name>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  return children({
-    value: field.value,
-    onChange: field.onChange,
-    errorCode: fieldState.error?.message as ValidationCode | undefined,
-    inputRef: field.ref,
-  });
+  return children(useFieldBinding(name, control));
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { RADII, SIZES, SPACING } from '../../constants/tokens';
+import { MAX_FONT_SIZES, RADII, SIZES, SPACING } from '../../constants/tokens';
 import type { MenuItem } from '../../hooks/useDialogs';
 import { AppText } from './AppText';
 import { Emoji } from './Emoji';
@@ -25,7 +25,9 @@ export function MenuRow({
     >
       {icon && <Icon name={icon} tone="accent" />}
       {emoji !== undefined && <Emoji emoji={emoji} />}
-      <AppText style={styles.label}>{label}</AppText>
+      <AppText maxFontSize={MAX_FONT_SIZES.paragraph} style={styles.label}>
+        {label}
+      </AppText>
       {isSelected && <Icon name="checkmark" tone="accent" />}
     </Touchable>
   );

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { BORDERS, MAX_FONT_SIZES, SIZES, SPACING } from '../../constants/tokens';
+import { useToastClearance } from '../../hooks/useToastClearance';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -37,6 +38,10 @@ export function Screen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  useToastClearance(
+    Math.max(footerHeight, SIZES.bottomClearance) + (level === 'tab' ? SIZES.header : 0),
+  );
   // Equal side widths keep the title centred.
   const sideWidth = Math.max(actions.length, 1) * SIZES.touchTarget;
 
@@ -72,7 +77,14 @@ export function Screen({
           </View>
         </View>
         <Column isFlexible>{children}</Column>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View
+            style={styles.footer}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );

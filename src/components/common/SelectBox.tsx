@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { SPACING } from '../../constants/tokens';
+import { MAX_FONT_SIZES, SPACING } from '../../constants/tokens';
 import type { ValidationCode } from '../../domain/validation/checks';
 import { AppText } from './AppText';
 import { Emoji } from './Emoji';
@@ -50,7 +50,9 @@ export function SelectBox({
         style={styles.button}
       >
         {emoji !== undefined && <Emoji emoji={emoji} />}
-        <AppText style={styles.value}>{valueText}</AppText>
+        <AppText maxFontSize={MAX_FONT_SIZES.paragraph} style={styles.value}>
+          {valueText}
+        </AppText>
         {!onClear && <Icon name={icon} tone="muted" isSmall />}
       </Touchable>
       {onClear && (

@@ -3,14 +3,16 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { SIZES, SPACING } from '../../constants/tokens';
+import { SPACING } from '../../constants/tokens';
 import { ToastContext, type ShowToast } from '../../hooks/useToast';
+import { ToastClearanceContext } from '../../hooks/useToastClearance';
 import { Toast, type ToastEntry } from './Toast';
 
 /** Toasts stack, newest on top, so that each Undo stays available for its own duration. */
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
   const [toasts, setToasts] = useState<ToastEntry[]>([]);
+  const [clearance, setClearance] = useState(0);
   const lastIdRef = useRef(0);
 
   const showToast = useCallback<ShowToast>((request) => {
@@ -25,9 +27,9 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 
   return (
     <ToastContext value={showToast}>
-      {children}
+      <ToastClearanceContext value={setClearance}>{children}</ToastClearanceContext>
       {toasts.length > 0 && (
-        <View style={styles.stack(insets.bottom)}>
+        <View style={styles.stack(insets.bottom + clearance + SPACING.sm)}>
           <ScrollView alwaysBounceVertical={false}>
             {toasts.map((toast) => (
               <Toast key={toast.id} toast={toast} onDismiss={dismissToast} />
@@ -40,11 +42,11 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stack: (bottomInset: number) => ({
+  stack: (bottom: number) => ({
     position: 'absolute',
     left: SPACING.md,
     right: SPACING.md,
-    bottom: bottomInset + SIZES.bottomClearance,
+    bottom,
     maxHeight: '25%',
   }),
 });

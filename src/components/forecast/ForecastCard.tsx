@@ -3,15 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useUnistyles } from 'react-native-unistyles';
 
 import type { Forecast } from '../../domain/forecast/forecast';
+import { buildForecastSeries } from '../../domain/forecast/forecastSeries';
 import { formatForecastSummary } from '../../domain/forecast/formatForecast';
 import { suggestRules } from '../../domain/forecast/suggestions';
 import type { RuleInput } from '../../domain/recurrence/rule';
-import type { Goal } from '../../domain/types';
-import { useAppSelector } from '../../hooks/useAppStore';
+import type { Day, Goal, RecordsByMonth } from '../../domain/types';
 import { useFormat } from '../../hooks/useFormat';
 import { useThemeColor } from '../../hooks/useThemeColor';
-import { selectToday } from '../../store/selectors/baseSelectors';
-import { selectForecastSeries } from '../../store/selectors/forecastSelectors';
 import { ChartCard } from '../charts/ChartCard';
 import type { LegendItem } from '../charts/Legend';
 import { AppText } from '../common/AppText';
@@ -22,16 +20,24 @@ import { SuggestedPlan } from './SuggestedPlan';
 interface ForecastCardProps {
   goal: Goal;
   forecast: Forecast;
+  records: RecordsByMonth;
+  today: Day;
   onSelectPlan: (rule: RuleInput) => void;
 }
 
-export function ForecastCard({ goal, forecast, onSelectPlan }: ForecastCardProps): ReactElement {
+export function ForecastCard({
+  goal,
+  forecast,
+  records,
+  today,
+  onSelectPlan,
+}: ForecastCardProps): ReactElement {
   const { t } = useTranslation();
   const { locale } = useFormat();
   const { colors } = useUnistyles().theme;
   const color = useThemeColor(goal.colorIndex);
-  const series = useAppSelector((state) => selectForecastSeries(state, goal, forecast));
-  const suggestions = suggestRules(goal, forecast, useAppSelector(selectToday));
+  const series = buildForecastSeries(goal, forecast, records, today);
+  const suggestions = suggestRules(goal, forecast, today);
   const summary = formatForecastSummary(forecast, t, locale);
   const plan = suggestions && (
     <SuggestedPlan suggestions={suggestions} currency={goal.currency} onSelect={onSelectPlan} />

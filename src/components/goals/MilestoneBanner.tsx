@@ -4,7 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { DURATIONS_MS, RADII, SHADOWS, SIZES, SPACING } from '../../constants/tokens';
+import {
+  DURATIONS_MS,
+  MAX_FONT_SIZES,
+  RADII,
+  SHADOWS,
+  SIZES,
+  SPACING,
+} from '../../constants/tokens';
 import type { Goal, MilestonePercent } from '../../domain/types';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -55,7 +62,7 @@ export function MilestoneBanner({ goal }: MilestoneBannerProps): ReactElement | 
       <FadeIn>
         <Row role="alert" style={styles.banner(color)}>
           <Emoji emoji="🎉" size={SIZES.icon} />
-          <AppText variant="bodyStrong" tone="page">
+          <AppText variant="bodyStrong" tone="page" maxFontSize={MAX_FONT_SIZES.header}>
             {message}
           </AppText>
         </Row>

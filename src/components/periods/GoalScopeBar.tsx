@@ -13,8 +13,7 @@ import { SelectField } from '../common/SelectField';
 
 interface GoalScopeBarProps {
   scope: GoalScope;
-  /** Omitted while the present is on screen. */
-  onShowToday?: () => void;
+  onShowToday: () => void;
 }
 
 export function GoalScopeBar({ scope, onShowToday }: GoalScopeBarProps): ReactElement {
@@ -43,7 +42,7 @@ export function GoalScopeBar({ scope, onShowToday }: GoalScopeBarProps): ReactEl
           onChange={(key) => dispatch(goalScopeSelected(key))}
         />
       </View>
-      {onShowToday && <Button label={t('common.today')} variant="tinted" onPress={onShowToday} />}
+      <Button label={t('common.today')} variant="tinted" onPress={onShowToday} />
     </Row>
   );
 }

@@ -58,9 +58,8 @@ export function EntryRow({
   const categoryText =
     category?.name ?? t(kind === 'regular' ? `records.types.${type}` : `records.kinds.${kind}`);
   const title = memo.text || categoryText;
-  const subtitle = [memo.text && categoryText, showsGoal && goal.name, tag]
-    .filter(Boolean)
-    .join(' · ');
+  const subtitleCategory = memo.text && categoryText;
+  const subtitle = [subtitleCategory, showsGoal && goal.name, tag].filter(Boolean).join(' · ');
   const amount = formatSignedMoney(getSignedAmount(entry), goal.currency);
 
   return (
@@ -80,7 +79,8 @@ export function EntryRow({
             </AppText>
             {subtitle !== '' && (
               <AppText variant="caption" tone="muted" numberOfLines={2}>
-                <HighlightedText text={subtitle} />
+                <HighlightedText text={subtitleCategory} />
+                {subtitle.slice(subtitleCategory.length)}
               </AppText>
             )}
           </View>

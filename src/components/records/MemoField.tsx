@@ -8,11 +8,13 @@ import { parseMemo } from '../../domain/records/memoLinks';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { Button } from '../common/Button';
-import type { FieldBinding } from '../common/FormField';
+import { useFieldBinding } from '../common/FormField';
 import { TextField } from '../common/TextField';
 import { MemoLink } from './MemoLink';
 
-export function MemoField(binding: FieldBinding<string>): ReactElement {
+/** Edits `memo` in the enclosing form. */
+export function MemoField(): ReactElement {
+  const binding = useFieldBinding<{ memo: string }, 'memo'>('memo');
   const { t } = useTranslation();
   const { readClipboardText } = useServices();
   const showToast = useToast();

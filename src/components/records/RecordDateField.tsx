@@ -6,11 +6,13 @@ import type { Day } from '../../domain/types';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectToday } from '../../store/selectors/baseSelectors';
 import { DateField } from '../common/DateField';
-import type { FieldBinding } from '../common/FormField';
+import { useFieldBinding } from '../common/FormField';
 import { Column } from '../common/Layout';
 import { PillGroup } from '../common/PillGroup';
 
-export function RecordDateField(binding: FieldBinding<Day>): ReactElement {
+/** Edits `date` in the enclosing form. */
+export function RecordDateField(): ReactElement {
+  const binding = useFieldBinding<{ date: Day }, 'date'>('date');
   const { t } = useTranslation();
   const today = useAppSelector(selectToday);
   return (

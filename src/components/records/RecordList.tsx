@@ -1,8 +1,9 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 
 import type { GoalRecord } from '../../domain/types';
 import { LIST_CONTENT_STYLE } from '../common/ScrollContent';
+import { VirtualList } from '../common/VirtualList';
 import { RecordRow } from './RecordRow';
 
 interface RecordListProps extends Pick<
@@ -33,7 +34,7 @@ export function RecordList({
   useEffect(() => listRef.current?.scrollToTop(), [scrollResetKey]);
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       {...listProps}
       data={items}
@@ -43,8 +44,7 @@ export function RecordList({
       )}
       onEndReached={() => setItemCount(Math.max(itemCount, items.length * 2))}
       onEndReachedThreshold={3}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
+
       contentContainerStyle={LIST_CONTENT_STYLE}
     />
   );

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { MAX_FONT_SIZES, SPACING } from '../../constants/tokens';
 import { requireById } from '../../domain/collections';
 import type { MonthReport } from '../../domain/reports/monthReport';
-import { useAppSelector } from '../../hooks/useAppStore';
+import type { Category } from '../../domain/types';
 import { useChartSelection } from '../../hooks/useChartSelection';
 import { useFormat } from '../../hooks/useFormat';
-import { selectCategories } from '../../store/selectors/baseSelectors';
 import { ChartCard } from '../charts/ChartCard';
 import { DonutChart } from '../charts/DonutChart';
 import { AppText } from '../common/AppText';
@@ -16,17 +15,18 @@ import type { ReportProps } from './types';
 
 interface CategoryChartProps extends Pick<ReportProps, 'onOpenRecords'> {
   report: MonthReport;
+  categories: Category[];
   currency: string;
 }
 
 export function CategoryChart({
   report,
+  categories,
   currency,
   onOpenRecords,
 }: CategoryChartProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatMoney, formatPercent } = useFormat();
-  const categories = useAppSelector(selectCategories);
   const { selectedIndex, selectIndex } = useChartSelection(report.categories);
 
   const slices = report.categories.map(({ categoryId, amount, percent }) => {

@@ -8,6 +8,7 @@ import { selectCategory } from '../../store/selectors/baseSelectors';
 import { selectWeekReport } from '../../store/selectors/reportSelectors';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { Deferred } from '../common/Deferred';
 import { EmojiDisc } from '../common/EmojiDisc';
 import { ListRow } from '../common/ListRow';
 import { EmptyPeriod } from './EmptyPeriod';
@@ -60,12 +61,14 @@ export function WeeklyReport({ scope, range, onOpenRecords }: ReportProps): Reac
           ))}
         </View>
       </Card>
-      <FlowChart
-        unit="week"
-        buckets={report.trend}
-        currency={scope.currency}
-        onOpenRecords={onOpenRecords}
-      />
+      <Deferred>
+        <FlowChart
+          unit="week"
+          buckets={report.trend}
+          currency={scope.currency}
+          onOpenRecords={onOpenRecords}
+        />
+      </Deferred>
     </>
   );
 }

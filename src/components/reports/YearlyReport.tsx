@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { getYear } from '../../domain/days';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectYearReport } from '../../store/selectors/reportSelectors';
+import { Deferred } from '../common/Deferred';
 import { TotalsStrip } from '../periods/TotalsStrip';
 import { BalanceChart } from './BalanceChart';
 import { EmptyPeriod } from './EmptyPeriod';
@@ -21,7 +22,9 @@ export function YearlyReport({ scope, range, onOpenRecords }: ReportProps): Reac
         currency={scope.currency}
         onOpenRecords={onOpenRecords}
       />
-      <BalanceChart report={report} scope={scope} />
+      <Deferred>
+        <BalanceChart report={report} scope={scope} />
+      </Deferred>
     </>
   );
 }

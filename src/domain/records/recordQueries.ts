@@ -1,3 +1,4 @@
+import { concatenateArrays } from '../collections';
 import { getMonth } from '../days';
 import type { DayRange, GoalRecord, Month, RecordsByMonth } from '../types';
 
@@ -20,7 +21,7 @@ export function listMonthsInRange(recordsByMonth: RecordsByMonth, range: DayRang
 
 /** Returns every record, oldest first. */
 export function listRecords(recordsByMonth: RecordsByMonth): GoalRecord[] {
-  return listMonths(recordsByMonth).flatMap((month) => recordsByMonth[month] ?? []);
+  return concatenateArrays(listMonths(recordsByMonth).map((month) => recordsByMonth[month] ?? []));
 }
 
 export function countRecords(recordsByMonth: RecordsByMonth): number {
@@ -61,9 +62,10 @@ export function listPeriodRecords(
   range: DayRange,
 ): GoalRecord[] {
   const { from, to } = range;
-  return listMonthsInRange(recordsByMonth, range).flatMap((month) =>
+  const monthlyMatches = listMonthsInRange(recordsByMonth, range).map((month) =>
     (recordsByMonth[month] ?? []).filter(
-      ({ goalId, date }) => goalIds.has(goalId) && date >= from && date <= to,
+      ({ goalId, date }) => date >= from && date <= to && goalIds.has(goalId),
     ),
   );
+  return concatenateArrays(monthlyMatches);
 }

@@ -1,7 +1,6 @@
-import { groupBy } from '../collections';
 import { listDays } from '../days';
 import { addTotals, subtractTotals, type Total } from '../money/total';
-import type { Day, DayRange, GoalRecord } from '../types';
+import type { DayRange, GoalRecord } from '../types';
 import type { GoalScope } from './goalScope';
 
 export interface PeriodTotals {
@@ -17,10 +16,11 @@ export interface PeriodBucket extends PeriodTotals {
 }
 
 /** Totals those of `records` that are in `scope`. Moves count only for a single goal. */
-export function computeTotals(
+export function computeBucket(
   records: readonly GoalRecord[],
   { goalIds, goal }: GoalScope,
-): PeriodTotals {
+  range: DayRange,
+): PeriodBucket {
   let saved: Total = 0;
   let spent: Total = 0;
   let recordCount = 0;
@@ -31,7 +31,7 @@ export function computeTotals(
     if (record.type === 'saving') saved = addTotals(saved, record.amountMinor);
     else spent = addTotals(spent, record.amountMinor);
   }
-  return { saved, spent, net: subtractTotals(saved, spent), recordCount };
+  return { range, saved, spent, net: subtractTotals(saved, spent), recordCount };
 }
 
 export function combineTotals(parts: readonly PeriodTotals[]): PeriodTotals {
@@ -41,17 +41,30 @@ export function combineTotals(parts: readonly PeriodTotals[]): PeriodTotals {
   return { saved, spent, net: subtractTotals(saved, spent), recordCount };
 }
 
-/** Returns one bucket for every day in `range`. */
+/** Totals `records` per range in one pass. Both are ascending, and every record is in a range. */
+export function computeBuckets(
+  records: readonly GoalRecord[],
+  scope: GoalScope,
+  ranges: readonly DayRange[],
+): PeriodBucket[] {
+  let end = 0;
+  return ranges.map((range) => {
+    const start = end;
+    while (end < records.length && (records[end] as GoalRecord).date <= range.to) end += 1;
+    return computeBucket(records.slice(start, end), scope, range);
+  });
+}
+
 export function computeDailyTotals(
   records: readonly GoalRecord[],
   scope: GoalScope,
   range: DayRange,
 ): PeriodBucket[] {
-  const recordsByDay = groupBy(records, ({ date }): Day => date);
-  return listDays(range).map((day) => ({
-    range: { from: day, to: day },
-    ...computeTotals(recordsByDay.get(day) ?? [], scope),
-  }));
+  return computeBuckets(
+    records,
+    scope,
+    listDays(range).map((day) => ({ from: day, to: day })),
+  );
 }
 
 /** Returns the earliest bucket with the most saved, or undefined when nothing was saved. */

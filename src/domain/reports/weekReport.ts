@@ -1,4 +1,4 @@
-import { addDays, DAYS_PER_WEEK } from '../days';
+import { addDays, DAYS_PER_WEEK, listDays } from '../days';
 import {
   divideTotal,
   getAbsoluteTotal,
@@ -11,8 +11,8 @@ import type { Day, DayRange, RecordsByMonth } from '../types';
 import { computeCategoryBreakdown, type CategoryShare } from './categoryBreakdown';
 import type { GoalScope } from './goalScope';
 import {
+  computeBuckets,
   computeDailyTotals,
-  computeTotals,
   type PeriodBucket,
   type PeriodTotals,
 } from './periodTotals';
@@ -36,21 +36,28 @@ function computeChangePercent(current: Total, previous: Total): number | null {
   return Number(divideTotal(scaledChange, getAbsoluteTotal(previous), 'nearest'));
 }
 
+function splitIntoWeeks(range: DayRange): DayRange[] {
+  const days = listDays(range);
+  return Array.from({ length: days.length / DAYS_PER_WEEK }, (_, index) => ({
+    from: days[index * DAYS_PER_WEEK] as Day,
+    to: days[(index + 1) * DAYS_PER_WEEK - 1] as Day,
+  }));
+}
+
 export function buildWeekReport(
   recordsByMonth: RecordsByMonth,
   scope: GoalScope,
   firstDay: Day,
 ): WeekReport {
-  const trend = Array.from({ length: TREND_WEEK_COUNT }, (_, index) => {
-    const from = addDays(firstDay, (index + 1 - TREND_WEEK_COUNT) * DAYS_PER_WEEK);
-    const range = { from, to: addDays(from, DAYS_PER_WEEK - 1) };
-    return {
-      range,
-      ...computeTotals(listPeriodRecords(recordsByMonth, scope.goalIds, range), scope),
-    };
-  });
-  const [previous, { range, ...totals }] = trend.slice(-2) as [PeriodBucket, PeriodBucket];
-  const records = listPeriodRecords(recordsByMonth, scope.goalIds, range);
+  const range = { from: firstDay, to: addDays(firstDay, DAYS_PER_WEEK - 1) };
+  const trendRange = {
+    from: addDays(firstDay, (1 - TREND_WEEK_COUNT) * DAYS_PER_WEEK),
+    to: range.to,
+  };
+  const trendRecords = listPeriodRecords(recordsByMonth, scope.goalIds, trendRange);
+  const trend = computeBuckets(trendRecords, scope, splitIntoWeeks(trendRange));
+  const [previous, totals] = trend.slice(-2) as [PeriodBucket, PeriodBucket];
+  const records = trendRecords.slice(trendRecords.length - totals.recordCount);
 
   return {
     range,

@@ -3,7 +3,7 @@ import { addTotals, type Total } from '../money/total';
 import { sumMonthByGoal } from '../records/balances';
 import type { Day, Month, RecordsByMonth } from '../types';
 import type { GoalScope } from './goalScope';
-import { combineTotals, computeTotals, type PeriodBucket, type PeriodTotals } from './periodTotals';
+import { combineTotals, computeBucket, type PeriodBucket, type PeriodTotals } from './periodTotals';
 
 export interface YearReport {
   totals: PeriodTotals;
@@ -41,8 +41,8 @@ export function buildYearReport(
   const months: PeriodBucket[] = [];
   const balances: Total[] = [];
   for (const month of listMonthsOfYear(year)) {
-    const totals = computeTotals(recordsByMonth[month] ?? [], scope);
-    months.push({ range: getMonthRange(month), ...totals });
+    const totals = computeBucket(recordsByMonth[month] ?? [], scope, getMonthRange(month));
+    months.push(totals);
     if (month <= getMonth(today) || month <= lastRecordMonth) {
       balances.push(addTotals(balances.at(-1) ?? openingBalance, totals.net));
     }

@@ -15,6 +15,7 @@ import { listPeriodRecords } from '../../domain/records/recordQueries';
 import type { Day } from '../../domain/types';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useFormat } from '../../hooks/useFormat';
+import { useNextFrameValue } from '../../hooks/useNextFrameValue';
 import { selectRecords, selectToday } from '../../store/selectors/baseSelectors';
 import { selectCalendarMonth } from '../../store/selectors/reportSelectors';
 import { useOpenRecord } from '../records/useOpenRecord';
@@ -37,13 +38,15 @@ function CalendarContent({ scope }: ScopedContentProps): ReactElement {
     () => listPeriodRecords(allRecords, scope.goalIds, { from: day, to: day }).reverse(),
     [allRecords, day, scope],
   );
+  // The grid responds before the day's rows are rendered.
+  const deferredRecords = useNextFrameValue(records, []);
   const selectedDay = getCalendarDay(month, day);
   const [defaultGoalId] = scope.goalIds;
 
   return (
     <>
       <RecordList
-        records={records}
+        records={deferredRecords}
         showsGoal={scope.goalIds.size > 1}
         onOpenRecord={openRecord}
         ListHeaderComponent={
@@ -55,7 +58,7 @@ function CalendarContent({ scope }: ScopedContentProps): ReactElement {
           />
         }
         ListEmptyComponent={
-          selectedDay.upcomingRules.length === 0 ? (
+          records.length + selectedDay.upcomingRules.length === 0 ? (
             <AppText tone="muted">{t('calendar.emptyDay')}</AppText>
           ) : null
         }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { Card } from '../../components/common/Card';
 import { EmojiDisc } from '../../components/common/EmojiDisc';
@@ -9,6 +10,7 @@ import { Column } from '../../components/common/Layout';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { LIST_CONTENT_STYLE } from '../../components/common/ScrollContent';
+import { RADII, SPACING } from '../../constants/tokens';
 import { listCategoriesForType, OTHER_CATEGORY_ID } from '../../domain/categories/categoryRules';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectCategories } from '../../store/selectors/baseSelectors';
@@ -31,6 +33,7 @@ export function CategoriesScreen({ navigation }: RouteProps<'Categories'>): Reac
                     <ListRow
                       key={id}
                       leading={<EmojiDisc emoji={icon} color={colorHex} />}
+                      trailing={<View style={styles.swatch(colorHex)} />}
                       title={name}
                       description={id === OTHER_CATEGORY_ID ? t('categories.otherHint') : undefined}
                       onPress={() => navigation.navigate('CategoryEditor', { categoryId: id })}
@@ -48,3 +51,12 @@ export function CategoriesScreen({ navigation }: RouteProps<'Categories'>): Reac
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  swatch: (backgroundColor: string) => ({
+    backgroundColor,
+    width: SPACING.md,
+    height: SPACING.md,
+    borderRadius: RADII.circle,
+  }),
+});

@@ -75,9 +75,7 @@ export function FinishGoalScreen({ goal }: GoalRouteProps<'FinishGoal'>): ReactE
             )}
           </FormField>
           <CategoryField />
-          <FormField control={control} name="memo">
-            {(field) => <MemoField {...field} />}
-          </FormField>
+          <MemoField />
         </>
       )}
     </FormScreen>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
+import { Deferred } from '../../components/common/Deferred';
 import { Column, Row } from '../../components/common/Layout';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
@@ -18,6 +19,7 @@ import { QuickItemButton } from '../../components/goals/QuickItemButton';
 import { RecordRow } from '../../components/records/RecordRow';
 import { MAX_FONT_SIZES } from '../../constants/tokens';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { selectRecords, selectToday } from '../../store/selectors/baseSelectors';
 import { selectForecast } from '../../store/selectors/forecastSelectors';
 import { selectGoalSummary } from '../../store/selectors/goalSelectors';
 import { selectGoalQuickItems, selectRecentRecords } from '../../store/selectors/recordSelectors';
@@ -33,6 +35,8 @@ export function GoalDetailScreen({ goal, navigation }: GoalRouteProps<'GoalDetai
   const canFinish = useAppSelector(
     (state) => !goal.archived && selectGoalSummary(state, goal).status === 'reached',
   );
+  const today = useAppSelector(selectToday);
+  const records = useAppSelector(selectRecords);
   const forecast = useAppSelector((state) => selectForecast(state, goal));
   const menuAction = useGoalMenu(goal, canFinish);
   const openRecord = useOpenRecord();
@@ -94,35 +98,39 @@ export function GoalDetailScreen({ goal, navigation }: GoalRouteProps<'GoalDetai
           </Card>
         )}
         <GoalMetrics goal={goal} />
-        {forecast && (
-          <ForecastCard
-            goal={goal}
-            forecast={forecast}
-            onSelectPlan={(prefill) => navigation.navigate('RuleEditor', { goalId, prefill })}
-          />
-        )}
-        <Column gap="xs">
-          <SectionHeader
-            title={t('goalDetail.recentRecords')}
-            action={
-              recentRecords.length > 0 && (
-                <Button
-                  label={t('goalDetail.seeAll')}
-                  variant="plain"
-                  onPress={() => navigation.navigate('GoalHistory', { goalId })}
-                />
-              )
-            }
-          />
-          {recentRecords.length === 0 && (
-            <AppText tone="muted">{t('goalDetail.noRecordsMessage')}</AppText>
+        <Deferred>
+          {forecast && (
+            <ForecastCard
+              goal={goal}
+              forecast={forecast}
+              records={records}
+              today={today}
+              onSelectPlan={(prefill) => navigation.navigate('RuleEditor', { goalId, prefill })}
+            />
           )}
-          <View>
-            {recentRecords.map((record) => (
-              <RecordRow key={record.id} record={record} onPress={openRecord} />
-            ))}
-          </View>
-        </Column>
+          <Column gap="xs">
+            <SectionHeader
+              title={t('goalDetail.recentRecords')}
+              action={
+                recentRecords.length > 0 && (
+                  <Button
+                    label={t('goalDetail.seeAll')}
+                    variant="plain"
+                    onPress={() => navigation.navigate('GoalHistory', { goalId })}
+                  />
+                )
+              }
+            />
+            {recentRecords.length === 0 && (
+              <AppText tone="muted">{t('goalDetail.noRecordsMessage')}</AppText>
+            )}
+            <View>
+              {recentRecords.map((record) => (
+                <RecordRow key={record.id} record={record} onPress={openRecord} />
+              ))}
+            </View>
+          </Column>
+        </Deferred>
       </ScrollContent>
       <MilestoneBanner goal={goal} />
     </Screen>

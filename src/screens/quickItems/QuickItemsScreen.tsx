@@ -10,6 +10,7 @@ import { SortableList } from '../../components/common/SortableList';
 import { EntryRow } from '../../components/records/EntryRow';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useCommit } from '../../hooks/useCommit';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { selectGoalQuickItems } from '../../store/selectors/recordSelectors';
 import { reorderQuickItems } from '../../store/thunks/quickItemThunks';
 import type { GoalRouteProps } from '../withGoal';
@@ -17,6 +18,7 @@ import type { GoalRouteProps } from '../withGoal';
 export function QuickItemsScreen({ goal, navigation }: GoalRouteProps<'QuickItems'>): ReactElement {
   const { t } = useTranslation();
   const commit = useCommit();
+  const isLargeText = useIsLargeText();
   const quickItems = useAppSelector((state) => selectGoalQuickItems(state, goal.id));
 
   function openEditor(quickItemId?: string): void {
@@ -32,8 +34,8 @@ export function QuickItemsScreen({ goal, navigation }: GoalRouteProps<'QuickItem
         onReorder={(orderedIds) => commit(reorderQuickItems(orderedIds))}
         renderItem={(item, handle) => (
           <RowSurface>
-            <Row gap="xs">
-              <Column isFlexible>
+            <Row gap="xs" canWrap={isLargeText}>
+              <Column isFlexible={!isLargeText} style={isLargeText && { width: '100%' }}>
                 <EntryRow
                   entry={{ ...item, memo: item.label }}
                   onPress={() => openEditor(item.id)}

@@ -112,12 +112,8 @@ export function MoveEditorScreen({ goal, route }: GoalRouteProps<'MoveEditor'>):
       <FormField control={control} name="destinationGoalId">
         {(field) => <SelectField {...field} label={t('moves.to')} options={goalOptions} />}
       </FormField>
-      <FormField control={control} name="date">
-        {(field) => <RecordDateField {...field} />}
-      </FormField>
-      <FormField control={control} name="memo">
-        {(field) => <MemoField {...field} />}
-      </FormField>
+      <RecordDateField />
+      <MemoField />
     </FormScreen>
   );
 }

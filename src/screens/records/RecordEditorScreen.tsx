@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AmountField } from '../../components/common/AmountField';
+import { Deferred } from '../../components/common/Deferred';
 import { FormField } from '../../components/common/FormField';
 import { FormScreen } from '../../components/common/FormScreen';
 import { SelectField } from '../../components/common/SelectField';
@@ -87,18 +88,16 @@ export function RecordEditorScreen({ goal, route }: GoalRouteProps<'RecordEditor
           />
         )}
       </FormField>
-      <FormField control={control} name="date">
-        {(field) => <RecordDateField {...field} />}
-      </FormField>
-      {goalOptions.length > 1 && (
-        <FormField control={control} name="goalId">
-          {(field) => <SelectField {...field} label={t('records.goal')} options={goalOptions} />}
-        </FormField>
-      )}
-      {record?.kind !== 'correction' && <CategoryField />}
-      <FormField control={control} name="memo">
-        {(field) => <MemoField {...field} />}
-      </FormField>
+      <RecordDateField />
+      <Deferred>
+        {goalOptions.length > 1 && (
+          <FormField control={control} name="goalId">
+            {(field) => <SelectField {...field} label={t('records.goal')} options={goalOptions} />}
+          </FormField>
+        )}
+        {record?.kind !== 'correction' && <CategoryField />}
+        <MemoField />
+      </Deferred>
     </FormScreen>
   );
 }

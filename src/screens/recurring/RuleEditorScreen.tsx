@@ -101,9 +101,7 @@ export function RuleEditorScreen({ goal, route }: GoalRouteProps<'RuleEditor'>):
         </FieldFrame>
       )}
       <CategoryField />
-      <FormField control={control} name="memo">
-        {(field) => <MemoField {...field} />}
-      </FormField>
+      <MemoField />
       <FormField control={control} name="active">
         {({ value, onChange }) => (
           <SwitchRow

@@ -38,10 +38,7 @@ function ReportsContent({ scope }: ScopedContentProps): ReactElement {
   return (
     <ScrollContent>
       <Column gap="sm">
-        <GoalScopeBar
-          scope={scope}
-          onShowToday={containsDay(range, today) ? undefined : () => setAnchorDay(null)}
-        />
+        <GoalScopeBar scope={scope} onShowToday={() => setAnchorDay(null)} />
         <PillGroup
           label={t('reports.period')}
           options={REPORT_UNITS.map((value) => ({ value, label: t(`reports.units.${value}`) }))}

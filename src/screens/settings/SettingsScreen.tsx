@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Deferred } from '../../components/common/Deferred';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { TabScreen } from '../TabScreen';
 import { DataSettings } from './DataSettings';
@@ -13,8 +14,10 @@ export function SettingsScreen(): ReactElement {
       <ScrollContent>
         <LookSettings />
         <GeneralSettings />
-        <WidgetSettings />
-        <DataSettings />
+        <Deferred>
+          <WidgetSettings />
+          <DataSettings />
+        </Deferred>
       </ScrollContent>
     </TabScreen>
   );

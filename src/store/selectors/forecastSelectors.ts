@@ -1,7 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { computeForecast, type Forecast } from '../../domain/forecast/forecast';
-import { buildForecastSeries } from '../../domain/forecast/forecastSeries';
 import type { Goal } from '../../domain/types';
 import type { RootState } from '../types';
 import { selectGoalArgument, selectRecords, selectToday } from './baseSelectors';
@@ -23,13 +22,3 @@ export function selectForecast(state: RootState, goal: Goal): Forecast | null {
   if (goal.archived || selectGoalSummary(state, goal).status === 'reached') return null;
   return selectComputedForecast(state, goal);
 }
-
-export const selectForecastSeries = createSelector(
-  [
-    selectGoalArgument,
-    (_state: RootState, _goal: Goal, forecast: Forecast) => forecast,
-    selectRecords,
-    selectToday,
-  ],
-  buildForecastSeries,
-);
