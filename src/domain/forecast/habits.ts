@@ -1,49 +1,75 @@
 import { median, pairs } from 'd3-array';
 
-import { MAX_DAY } from '../../constants/limits';
-import { countDaysBetween } from '../days';
-import { listPendingOccurrences } from '../recurrence/occurrences';
-import { listDueDays, listNextDays } from '../recurrence/rule';
+import { addDays, countDaysBetween } from '../days';
+import { iterateOccurrences } from '../recurrence/occurrences';
+import { listNextDays } from '../recurrence/rule';
 import type { Day, GoalRecord, RecurringRule } from '../types';
 
-const AMOUNT_TOLERANCE = 0.25;
-const INTERVAL_TOLERANCE = 0.3;
-const SAMPLED_OCCURRENCE_COUNT = 15;
+type Entry = Pick<GoalRecord, 'type' | 'amountMinor'>;
 
-function getMedianInterval(days: readonly Day[]): number | undefined {
-  return median(pairs(days, countDaysBetween));
+const NARROW_AMOUNT_TOLERANCE = 0.05;
+const WIDE_AMOUNT_TOLERANCE = 0.25;
+const INTERVAL_TOLERANCE = 0.3;
+const SAMPLED_DAY_COUNT = 365;
+
+function getMedianInterval(days: readonly Day[]): number {
+  return median(pairs(days, countDaysBetween)) ?? NaN;
 }
 
-/**
- * Returns the records in `manualRecords`, sorted oldest first, that form a habit which `rule`
- * has taken over: same type, similar amount and interval, and stopped once the rule started.
- */
-export function findReplacedHabit(
+function isSimilar(entry: Entry, rule: RecurringRule, tolerance: number): boolean {
+  return (
+    entry.type === rule.type &&
+    Math.abs(entry.amountMinor - rule.amountMinor) <= rule.amountMinor * tolerance
+  );
+}
+
+function sampleRuleDays(rule: RecurringRule): Day[] {
+  const range = { from: rule.startDate, to: addDays(rule.startDate, SAMPLED_DAY_COUNT) };
+  return [...iterateOccurrences({ ...rule, endDate: null }, range)];
+}
+
+/** A habit has the rule's type, a similar amount and interval, and stopped when the rule started. */
+function findReplacedHabit(
   rule: RecurringRule,
-  manualRecords: readonly GoalRecord[],
+  rules: readonly RecurringRule[],
+  records: readonly GoalRecord[],
   today: Day,
 ): GoalRecord[] {
-  if (rule.isTopUp || listNextDays(rule, today, 1).length === 0) return [];
-
-  const timing = { ...rule, lastGeneratedDate: null, skippedDates: [] };
-  const ruleDays = listPendingOccurrences(
-    timing,
-    { from: rule.startDate, to: MAX_DAY },
-    SAMPLED_OCCURRENCE_COUNT,
-  );
+  const ruleDays = sampleRuleDays(rule);
   const [firstRuleDay = rule.startDate] = ruleDays;
-  const similarRecords = manualRecords.filter(
-    ({ type, amountMinor }) =>
-      type === rule.type &&
-      Math.abs(amountMinor - rule.amountMinor) <= rule.amountMinor * AMOUNT_TOLERANCE,
+  const postedCount = ruleDays.filter((day) => day <= today).length;
+  // A habit on the 1st and the 15th takes two rules to replace.
+  const combinedDays = rules
+    .filter((other) => isSimilar(other, rule, WIDE_AMOUNT_TOLERANCE))
+    .flatMap(sampleRuleDays)
+    .sort();
+  const ruleIntervals = [ruleDays, combinedDays].map(getMedianInterval);
+
+  // The narrow match finds a steady habit whose rhythm is hidden by similar one-off amounts.
+  for (const tolerance of [WIDE_AMOUNT_TOLERANCE, NARROW_AMOUNT_TOLERANCE]) {
+    const similarRecords = records.filter((record) => isSimilar(record, rule, tolerance));
+    const habit = similarRecords.filter(({ date }) => date <= firstRuleDay);
+    const habitInterval = getMedianInterval(habit.map(({ date }) => date));
+    const hasSameRhythm = ruleIntervals.some(
+      (interval) => Math.abs(habitInterval - interval) <= interval * INTERVAL_TOLERANCE,
+    );
+    const hasContinued = similarRecords.length - habit.length > postedCount / 2;
+    if (hasSameRhythm && !hasContinued) return habit;
+  }
+  return [];
+}
+
+/** Returns `manualRecords`, sorted oldest first, without the habits that `rules` have taken over. */
+export function removeReplacedHabits(
+  manualRecords: GoalRecord[],
+  rules: readonly RecurringRule[],
+  today: Day,
+): GoalRecord[] {
+  const candidates = rules.filter(
+    (rule) => !rule.isTopUp && listNextDays(rule, today, 1).length > 0,
   );
-  const habit = similarRecords.filter(({ date }) => date <= firstRuleDay);
-
-  const habitInterval = getMedianInterval(habit.map(({ date }) => date));
-  const ruleInterval = getMedianInterval(ruleDays);
-  if (habitInterval === undefined || ruleInterval === undefined) return [];
-
-  const hasSameRhythm = Math.abs(habitInterval - ruleInterval) <= ruleInterval * INTERVAL_TOLERANCE;
-  const hasContinued = similarRecords.length - habit.length > listDueDays(timing, today).length / 2;
-  return hasSameRhythm && !hasContinued ? habit : [];
+  return candidates.reduce((records, rule) => {
+    const habit = new Set(findReplacedHabit(rule, candidates, records, today));
+    return records.filter((record) => !habit.has(record));
+  }, manualRecords);
 }

@@ -5,7 +5,7 @@ import { listGoalRecordsInRange, pickGoalMonths } from '../records/goalRecords';
 import { getSignedAmount } from '../records/record';
 import { listMonths } from '../records/recordQueries';
 import type { Day, Goal, GoalRecord, RecordsByMonth, RecurringRule } from '../types';
-import { findReplacedHabit } from './habits';
+import { removeReplacedHabits } from './habits';
 
 /** The daily pace is `net / dayCount`, and its uncertainty is `spread / dayCount`. */
 export interface Pace {
@@ -45,14 +45,11 @@ export function computePace(
   if (countDaysBetween(historyStart, today) + 1 < MIN_HISTORY_DAYS) return null;
 
   const earliestDay = addDays(today, 1 - MAX_WINDOW_DAYS);
-  let records = listGoalRecordsInRange(recordsByMonth, goal.id, {
+  const recentRecords = listGoalRecordsInRange(recordsByMonth, goal.id, {
     from: earliestDay,
     to: today,
-  }).filter(countsTowardPace);
-  for (const rule of rules) {
-    const habit = new Set(findReplacedHabit(rule, records, today));
-    records = records.filter((record) => !habit.has(record));
-  }
+  });
+  const records = removeReplacedHabits(recentRecords.filter(countsTowardPace), rules, today);
 
   const windowStart = getLaterDay(earliestDay, addDays(historyStart, EXCLUDED_INITIAL_DAYS));
   const amounts = records.filter(({ date }) => date >= windowStart).map(getSignedAmount);

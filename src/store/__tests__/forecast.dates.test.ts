@@ -5,7 +5,7 @@ import { buildData, buildGoal, buildRecord, buildRule } from '../../../test/buil
 import { TODAY } from '../../../test/createServices';
 import { TestApp } from '../../../test/TestApp';
 import { t } from '../../../test/translate';
-import { addDays } from '../../domain/days';
+import { addDays, getDayInMonth } from '../../domain/days';
 import {
   formatForecastLine,
   formatForecastSummary,
@@ -131,6 +131,32 @@ describe('pace', () => {
     });
     expect(forecast.projection.pace.net).toBe(expectedNet);
   });
+});
+
+test.each([
+  ['two rules replace a twice-monthly habit', [1, 15], [], 0],
+  [
+    'a rule replaces a habit among similar one-offs',
+    [1],
+    ['2026-10-14', '2026-11-18', '2026-12-09'],
+    24_000,
+  ],
+])('%s', async (_name, daysOfMonth, oneOffDates, expectedNet) => {
+  const habitDates = ['2026-10', '2026-11', '2026-12', '2027-01'].flatMap((month) =>
+    daysOfMonth.map((day) => getDayInMonth(month, day)),
+  );
+  const forecast = await computeForecast({
+    historyDays: 180,
+    goal: { targetMinor: 600_000 },
+    records: [
+      ...habitDates.map((date) => buildRecord(10_000, { date })),
+      ...oneOffDates.map((date) => buildRecord(8000, { date })),
+    ],
+    rules: daysOfMonth.map((dayOfMonth) =>
+      buildRule({ id: `rule-${dayOfMonth}`, dayOfMonth, startDate: '2027-01-16' }),
+    ),
+  });
+  expect(forecast.projection.pace.net).toBe(expectedNet);
 });
 
 describe('suggestions', () => {
