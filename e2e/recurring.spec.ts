@@ -78,6 +78,14 @@ test.describe('after the clock was a year ahead', () => {
     await app.expectText('Balance $0.00');
   });
 
+  test('an unanswered offer comes back', async ({ app, page }) => {
+    await expect(app.dialog).toBeVisible();
+    await page.mouse.click(5, 5);
+    await expect(app.dialog).toBeHidden();
+    await app.relaunch();
+    await expect(app.dialog).toContainText('Remove 52 records');
+  });
+
   test('the repair is offered once', async ({ app }) => {
     await app.press('Leave as it is');
     await expect(app.dialog).toBeHidden();

@@ -37,11 +37,10 @@ export function useClockRepairOffer(): () => Promise<void> {
       cancelLabel: t('clockRepair.decline'),
       isDestructive: count > 0,
     });
-    await commit(
-      isConfirmed
-        ? applyClockRepair()
-        : updateSettings({ clockRepairDeclinedThrough: repair.generatedThrough }),
-    );
+    if (isConfirmed) await commit(applyClockRepair());
+    // A tap outside the dialog is not an answer, so it does not use up the one offer.
+    if (isConfirmed === false)
+      await commit(updateSettings({ clockRepairDeclinedThrough: repair.generatedThrough }));
     isOfferOpenRef.current = false;
   };
 }

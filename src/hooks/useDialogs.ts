@@ -41,8 +41,8 @@ interface OptionsRequest<Value> {
 }
 
 export interface Dialogs {
-  /** Resolves to true when the user confirms. */
-  requestConfirmation: (request: ConfirmationRequest) => Promise<boolean>;
+  /** Resolves to the user's answer, or to undefined when the dialog is dismissed without one. */
+  requestConfirmation: (request: ConfirmationRequest) => Promise<boolean | undefined>;
   showMenu: (request: MenuRequest) => void;
   showOptions: <Value>(request: OptionsRequest<Value>) => void;
 }

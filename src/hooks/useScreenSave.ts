@@ -24,7 +24,7 @@ export function useScreenSave(hasUnsavedChanges: boolean): ScreenSave {
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const statusRef = useRef<'editing' | 'saving' | 'saved'>('editing');
 
-  function confirmDiscard(): Promise<boolean> {
+  function confirmDiscard(): Promise<boolean | undefined> {
     return requestConfirmation({
       title: t('common.discardTitle'),
       message: t('common.discardMessage'),

@@ -61,10 +61,10 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
             onPress: () => onChange(option.value),
           })),
         }),
-      requestConfirmation: async (request) =>
-        (await openDialog<boolean>(request.title, (onAnswer) => (
+      requestConfirmation: (request) =>
+        openDialog<boolean>(request.title, (onAnswer) => (
           <ConfirmationContent request={request} onAnswer={onAnswer} />
-        ))) === true,
+        )),
     };
   }, []);
 

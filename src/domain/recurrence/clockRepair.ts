@@ -1,4 +1,4 @@
-import { addDays, getLaterDay } from '../days';
+import { addDays, getLaterDay, toLocalDay } from '../days';
 import { filterRecords } from '../records/recordQueries';
 import type { AppData, Day, GoalRecord, RecurringRule } from '../types';
 import { addSkippedDates } from './rule';
@@ -15,7 +15,7 @@ const TOLERANCE_DAYS = 2;
 
 /** Plans the repair after the clock ran ahead. Null when none is needed or it was declined. */
 export function planClockRepair(
-  { rules, records, settings }: AppData,
+  { goals, rules, records, settings }: AppData,
   today: Day,
 ): ClockRepair | null {
   const generatedThrough = rules
@@ -26,6 +26,12 @@ export function planClockRepair(
     settings.clockRepairDeclinedThrough ?? today,
   );
   if (generatedThrough <= acceptedThrough) return null;
+
+  // A day before all the data means that the clock is wrong now, and the history is right.
+  const isClockBehind =
+    goals.every(({ createdAt }) => today < toLocalDay(createdAt)) &&
+    rules.every(({ startDate }) => today < startDate);
+  if (isClockBehind) return null;
 
   const repair: ClockRepair = { generatedThrough, removedRecords: [], rewoundRules: [] };
   for (const rule of rules.filter(

@@ -8,7 +8,7 @@ type ConfirmCurrencyChange = (
   change: CurrencyChange,
   fromCurrency: string,
   toCurrency: string,
-) => Promise<boolean>;
+) => Promise<boolean | undefined>;
 
 export function useConfirmCurrencyChange(): ConfirmCurrencyChange {
   const { t } = useTranslation();

@@ -192,3 +192,8 @@ describe('after the clock was a year ahead', () => {
     expect(planClockRepair(data, '2028-01-12')).not.toBeNull();
   });
 });
+
+test('no repair is offered while the clock is years behind', async () => {
+  const { data } = await launchWithRule({}, '2028-01-15');
+  expect(planClockRepair(data, '2020-01-01')).toBeNull();
+});
