@@ -75,7 +75,6 @@ test('a statement goes to the chosen goal once, and its bad row is listed', asyn
   await app.press('Import 2 records');
   await expect(app.getControl(/^Trip/)).toContainText('$1,227.25');
   await startImport(app, STATEMENT_PATH);
-  await app.press(/^Add to goal/, 'Trip');
   await app.expectText('Nothing new');
   await expect(app.getControl('Import')).toBeDisabled();
 });
@@ -129,4 +128,25 @@ test('a category is added, refused as a duplicate, recoloured and deleted', asyn
   await app.press('Delete category', 'Delete category');
   await app.expectText('Expenses');
   await expect(app.getControl('Pets')).toBeHidden();
+});
+
+test('a second tap on Restore leaves Undo available', async ({ app, page }) => {
+  await openSettings(app);
+  await app.press(/^Restore a backup/);
+  await app.chooseFile(BACKUP_PATH);
+  await app.press('Restore');
+  await app.expectText('Backup restored');
+  await page.mouse.down();
+  await page.mouse.up();
+  await app.press('Undo restore');
+  await app.expectText('Total saved $19.99');
+});
+
+test('a typed target stays with its goal when another new goal appears', async ({ app }) => {
+  await app.launch({ data: buildData() });
+  await startImport(app, 'test/fixtures/named-goals.csv');
+  await app.fillFields({ 'Target for Car': '9000' });
+  await app.press(/^Add to goal/, 'A new goal');
+  await expect(app.getControl('Target for Imported', 'textbox')).toHaveValue('');
+  await expect(app.getControl('Target for Car', 'textbox')).toHaveValue('9000');
 });

@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
   },
   value: { flex: 1 },
 });

@@ -30,7 +30,7 @@ export function ImportDestinationFields({
 
   return (
     <>
-      {preview.usesDefaultGoal && (
+      {preview.defaultGoal && (
         <SelectField
           label={t('importing.destination')}
           options={[
@@ -41,7 +41,7 @@ export function ImportDestinationFields({
           onChange={(defaultGoalId) => onChange({ ...value, defaultGoalId })}
         />
       )}
-      {preview.usesDefaultGoal && value.defaultGoalId === null && (
+      {preview.defaultGoal && value.defaultGoalId === null && (
         <TextField
           label={t('importing.newGoalName')}
           value={value.newGoalName}

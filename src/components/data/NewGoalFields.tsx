@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getTargetKey } from '../../domain/files/import/resolveTarget';
 import type { ImportGoal } from '../../domain/files/import/types';
 import type { ValidationCode } from '../../domain/validation/checks';
 import { useFormat } from '../../hooks/useFormat';
@@ -9,16 +10,18 @@ import { Card } from '../common/Card';
 import { FactList } from '../common/FactList';
 import type { FieldBinding } from '../common/FormField';
 
-/** The typed targets, by the index of the goal. */
-export type TargetTexts = Record<number, string>;
+/** The typed targets, by `getTargetKey`. */
+export type TargetTexts = Record<string, string>;
 
 interface NewGoalFieldsProps extends FieldBinding<TargetTexts> {
   goals: ImportGoal[];
+  defaultGoal: ImportGoal | null;
   errorCodes: (ValidationCode | undefined)[];
 }
 
 export function NewGoalFields({
   goals,
+  defaultGoal,
   errorCodes,
   value,
   onChange,
@@ -29,15 +32,15 @@ export function NewGoalFields({
 
   return (
     <Card title={t('importing.newGoals')}>
-      {goals.map(({ name, currency, targetMinor }, index) =>
-        targetMinor === null ? (
+      {goals.map((goal, index) =>
+        goal.targetMinor === null ? (
           <AmountField
             key={index}
-            label={t('importing.targetOf', { name })}
-            currency={currency}
-            value={value[index] ?? ''}
+            label={t('importing.targetOf', { name: goal.name })}
+            currency={goal.currency}
+            value={value[getTargetKey(goal, defaultGoal)] ?? ''}
             errorCode={errorCodes[index]}
-            onChange={(text) => onChange({ ...value, [index]: text })}
+            onChange={(text) => onChange({ ...value, [getTargetKey(goal, defaultGoal)]: text })}
           />
         ) : (
           <FactList
@@ -45,8 +48,8 @@ export function NewGoalFields({
             isRuled={false}
             facts={[
               {
-                label: t('importing.targetOf', { name }),
-                value: formatMoney(targetMinor, currency),
+                label: t('importing.targetOf', { name: goal.name }),
+                value: formatMoney(goal.targetMinor, goal.currency),
               },
             ]}
           />

@@ -57,6 +57,7 @@ const styles = StyleSheet.create((theme) => ({
   button: (type: RecordType) => ({
     justifyContent: 'center',
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.pill,
     backgroundColor: theme.tints[type],
   }),

@@ -64,6 +64,13 @@ test.each([
     'a repeated heading',
     'date,amount,currency,converted amount,currency,description\n2026-03-04,1234.5,USD,9,EUR,Pay\n2026-03-25,-7.25,USD,-9,EUR,Café',
   ],
+  ['a title that resembles a header', `Savings, year to date\n${CLEAN_FILE}`],
+  ['a block of goal details', `Start date,Goal amount\n2026-01-01,5000\n${CLEAN_FILE}`],
+  ['float noise', CLEAN_FILE.replace('-7.25', '-7.250000000000001')],
+  [
+    'a running total',
+    'Date,Memo,In,Withdrawn,Saved\n2026-03-04,Pay,1234.5,,1234.5\n2026-03-25,Café,,7.25,1227.25',
+  ],
   ['month-first dates', replaceDates('3/4/2026', '3/25/2026')],
   ['named months', replaceDates('March 4th, 2026', 'Wed 25-MAR-26')],
   ['timestamps', replaceDates('2026-03-04T23:59:59-08:00', '2026-03-25 00:10:00 +0900')],
@@ -192,4 +199,21 @@ test('reads grouped yen without asking', async () => {
   const data = buildData({ goals: [buildGoal({ currency: 'JPY' })] });
   const preview = await previewImport('日付,金額\n2026/03/25,"-30,000"', { data, locale: 'ja-JP' });
   expect(preview).toMatchObject({ questions: [], rows: [{ amountMinor: 30_000 }] });
+});
+
+test.each([
+  ['Datum;Betrag\n25.03.2026;50,-\n26.03.2026;-1.000,-', [5000, -100_000]],
+  ['Date,Deposit,Goal Amount,Amount remaining\n2026-03-25,100,5000,4900', [10_000]],
+  ['Date,Deposit,Amount Saved\n2026-03-25,100,700', [10_000]],
+  ['Date,Saved,Spent\n2026-03-25,50,20', [5000, -2000]],
+  ['Date,Amount\n2026-03-25,+500\n2026-03-26,20', [50_000, -2000]],
+])('reads the amounts of %j', async (content, expected) => {
+  expect((await previewImport(content)).rows.map(getSignedAmount)).toEqual(expected);
+});
+
+test.each([
+  ['Date,Deposit,Taken\n2026-03-25,50,20', 'columns'],
+  ['Date,Amount\n2026-03-25,+500\n2026-03-26,20', 'direction'],
+])('%j raises the question of %s', async (content, topic) => {
+  expect((await previewImport(content)).questions).toEqual([{ topic }]);
 });

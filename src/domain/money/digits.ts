@@ -25,3 +25,11 @@ export function normalizeNumerals(text: string): string {
     (character) => ASCII_REPLACEMENTS.get(character) ?? character.normalize('NFKC'),
   );
 }
+
+// More than any currency has, and fewer than floating-point noise reaches.
+const FLOAT_DECIMALS = 4;
+
+/** Returns decimal text for an amount that another app stored as a float. */
+export function removeFloatNoise(amount: number): string {
+  return amount.toFixed(FLOAT_DECIMALS);
+}

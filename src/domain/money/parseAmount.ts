@@ -26,6 +26,11 @@ const AMOUNT_PATTERN = /^(\D*?(?:[A-Za-z]\.)?)([.,]?\d(?:[\d.,' ]*\d)?[.,]?)(\D*
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,' ])(?:\d{2,3}\1)*\d{3}$/;
 const SIGN_BY_MARKS: Record<string, number> = { '': 1, '+': 1, '-': -1, '()': -1 };
 
+/** Also removes the dash of "50,-", which means no cents and is not a minus sign. */
+export function normalizeAmountText(text: string): string {
+  return normalizeNumerals(text).replace(/(\d[.,])-+/, '$1');
+}
+
 function findDecimalIndex(numberText: string, decimalMark: DecimalMark): number {
   const index = Math.max(numberText.lastIndexOf('.'), numberText.lastIndexOf(','));
   if (index === -1 || !GROUPED_INTEGER_PATTERN.test(numberText)) return index;
@@ -34,7 +39,7 @@ function findDecimalIndex(numberText: string, decimalMark: DecimalMark): number 
 
 /** Returns the decimal mark that `text` implies, or null when it has no dot or comma. */
 export function inferDecimalMark(text: string): DecimalMark | 'ambiguous' | null {
-  const numberText = AMOUNT_PATTERN.exec(normalizeNumerals(text))?.[2] ?? '';
+  const numberText = AMOUNT_PATTERN.exec(normalizeAmountText(text))?.[2] ?? '';
   if (!/[.,]/.test(numberText)) return null;
   const index = findDecimalIndex(numberText, '.');
   if (index !== findDecimalIndex(numberText, ',')) return 'ambiguous';
@@ -63,7 +68,7 @@ function parseMagnitude(numberText: string, format: AmountFormat): AmountResult 
 
 /** Parses `text` to signed minor units. The range is not checked; see `checkAmount`. */
 export function parseSignedAmount(text: string, format: AmountFormat): AmountResult {
-  const normalized = normalizeNumerals(text).trim();
+  const normalized = normalizeAmountText(text).trim();
   if (normalized === '') return { error: 'amountMissing' };
 
   const match = AMOUNT_PATTERN.exec(normalized);

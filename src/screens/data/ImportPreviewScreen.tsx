@@ -15,7 +15,7 @@ import { QuestionField } from '../../components/data/QuestionField';
 import { SkippedRows } from '../../components/data/SkippedRows';
 import { createImportPreview } from '../../domain/files/import/importPreview';
 import type { ImportSource } from '../../domain/files/import/importSource';
-import { resolveTarget } from '../../domain/files/import/resolveTarget';
+import { getTargetKey, resolveTarget } from '../../domain/files/import/resolveTarget';
 import type { ImportAnswers, ImportDestination } from '../../domain/files/import/types';
 import { checkName } from '../../domain/validation/checks';
 import { useInitialSelection } from '../../hooks/useAppStore';
@@ -30,11 +30,13 @@ import type { AppNavigation } from '../routes';
 
 interface ImportPreviewScreenProps {
   source: ImportSource;
+  initialGoalId: string | null;
   onChooseAnother: () => void;
 }
 
 export function ImportPreviewScreen({
   source,
+  initialGoalId,
   onChooseAnother,
 }: ImportPreviewScreenProps): ReactElement {
   const { t } = useTranslation();
@@ -47,7 +49,7 @@ export function ImportPreviewScreen({
   const [targetTexts, setTargetTexts] = useState<TargetTexts>({});
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [destination, setDestination] = useState<ImportDestination>({
-    defaultGoalId: data.goals.find(({ archived }) => !archived)?.id ?? null,
+    defaultGoalId: initialGoalId,
     newGoalName: t('importing.defaultGoalName'),
     newGoalCurrency: data.settings.defaultCurrency,
   });
@@ -62,15 +64,19 @@ export function ImportPreviewScreen({
     ),
   );
 
-  const { rows = [], newGoals = [], skipped = [], duplicateCount = 0 } = preview ?? {};
-  const targetResults = newGoals.map((goal, index) =>
-    resolveTarget(goal, targetTexts[index], decimalMark),
+  const {
+    rows = [],
+    newGoals = [],
+    skipped = [],
+    duplicateCount = 0,
+    defaultGoal = null,
+  } = preview ?? {};
+  const targetResults = newGoals.map((goal) =>
+    resolveTarget(goal, targetTexts[getTargetKey(goal, defaultGoal)], decimalMark),
   );
   const targets = targetResults.flatMap((result) => (result.error ? [] : [result.minor]));
   const isNameInvalid =
-    preview?.usesDefaultGoal &&
-    destination.defaultGoalId === null &&
-    checkName(destination.newGoalName);
+    defaultGoal && destination.defaultGoalId === null && checkName(destination.newGoalName);
   const invalidFieldCount = newGoals.length - targets.length + (isNameInvalid ? 1 : 0);
 
   function submitImport(): void {
@@ -129,6 +135,7 @@ export function ImportPreviewScreen({
           ))}
           <NewGoalFields
             goals={newGoals}
+            defaultGoal={defaultGoal}
             errorCodes={hasSubmitted ? targetResults.map(({ error }) => error) : []}
             value={targetTexts}
             onChange={setTargetTexts}

@@ -2,16 +2,36 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { parseImportSource, type ImportSource } from '../../domain/files/import/importSource';
+import { suggestDefaultGoalId } from '../../domain/files/import/suggestGoal';
+import { scaleProgress, type Task } from '../../domain/task';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useFormat } from '../../hooks/useFormat';
+import { selectData, selectToday } from '../../store/selectors/baseSelectors';
 import { FilePickerScreen } from './FilePickerScreen';
 import { ImportPreviewScreen } from './ImportPreviewScreen';
+
+interface ParsedFile {
+  source: ImportSource;
+  initialGoalId: string | null;
+}
 
 export function ImportScreen(): ReactElement {
   const { t } = useTranslation();
   const { locale } = useFormat();
-  const [source, setSource] = useState<ImportSource>();
-  if (source)
-    return <ImportPreviewScreen source={source} onChooseAnother={() => setSource(undefined)} />;
+  const data = useAppSelector(selectData);
+  const today = useAppSelector(selectToday);
+  const [file, setFile] = useState<ParsedFile>();
+  if (file) return <ImportPreviewScreen {...file} onChooseAnother={() => setFile(undefined)} />;
+
+  function* parseFile(text: string): Task<ParsedFile> {
+    const source = yield* parseImportSource(text, locale);
+    const initialGoalId = yield* scaleProgress(
+      suggestDefaultGoalId(source, data, { locale, today }),
+      1,
+      1,
+    );
+    return { source, initialGoalId };
+  }
 
   return (
     <FilePickerScreen
@@ -21,8 +41,8 @@ export function ImportScreen(): ReactElement {
         title: t('importing.introTitle'),
         message: t('importing.introMessage'),
       }}
-      parseText={(text) => parseImportSource(text, locale)}
-      onParsed={setSource}
+      parseText={parseFile}
+      onParsed={setFile}
     />
   );
 }

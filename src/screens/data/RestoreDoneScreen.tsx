@@ -39,12 +39,11 @@ export function RestoreDoneScreen({ replacedData }: RestoreDoneScreenProps): Rea
   }
 
   return (
-    <Screen
-      title={t('restore.title')}
-      footer={<Button label={t('common.done')} onPress={showGoals} />}
-    >
+    <Screen title={t('restore.title')}>
       <ScrollContent>
         <EmptyState emoji="✅" title={t('restore.doneTitle')} message={t('restore.doneMessage')} />
+        {/* Not in the footer, where a second tap on Restore would dismiss the chance to undo. */}
+        <Button label={t('common.done')} onPress={showGoals} />
         <Button
           label={t('restore.undo')}
           variant="tinted"

@@ -59,7 +59,7 @@ export class RowReader {
   readRow(
     row: CsvRow,
     { dateOrder, decimalMark, isSigned, direction }: ColumnFormats,
-  ): ImportRow | RowProblem {
+  ): ImportRow[] | RowProblem {
     const { mapping } = this;
     if (row.cells.slice(this.headings.length).some(Boolean))
       return { code: 'tooManyCells', value: '' };
@@ -78,12 +78,12 @@ export class RowReader {
       return { code: 'amountOtherCurrency', value: currencyText };
     }
 
-    const amount = parseRowAmount(row, mapping, { currency, decimalMark, isSigned, direction });
-    if (typeof amount !== 'number') return amount;
+    const amounts = parseRowAmount(row, mapping, { currency, decimalMark, isSigned, direction });
+    if (!Array.isArray(amounts)) return amounts;
     const memo = [...new Set(mapping.memo.map((column) => getCell(row, column)))]
       .filter(Boolean)
       .join(' · ');
-    const code = checkAmount(Math.abs(amount)) ?? checkMemo(memo);
+    const code = checkAmount(Math.max(0, ...amounts.map(Math.abs))) ?? checkMemo(memo);
     if (code) return { code, value: '' };
 
     if (goal.targetMinor === null && mapping.target !== null) {
@@ -92,7 +92,7 @@ export class RowReader {
     }
 
     const kindText = getCell(row, mapping.kind).toLowerCase();
-    return {
+    return amounts.map((amount) => ({
       goal,
       date,
       type: amount > 0 ? 'saving' : 'expense',
@@ -100,7 +100,7 @@ export class RowReader {
       amountMinor: Math.abs(amount),
       category: getCell(row, mapping.category),
       memo,
-    };
+    }));
   }
 
   /** Cached, because date parsing is slow and a file repeats its dates. */

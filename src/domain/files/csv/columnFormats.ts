@@ -39,7 +39,9 @@ interface Evidence {
   dateSamples: Map<string, string>;
   /** One amount for each inference that occurs. */
   amountSamples: Map<ReturnType<typeof inferDecimalMark>, { text: string; row: CsvRow }>;
-  signedCount: number;
+  negativeCount: number;
+  hasPlusSign: boolean;
+  hasUnsignedAmount: boolean;
   unsignedExpenseCount: number;
 }
 
@@ -56,11 +58,20 @@ function* collectEvidence(
   const evidence: Evidence = {
     dateSamples: new Map(),
     amountSamples: new Map(),
-    signedCount: 0,
+    negativeCount: 0,
+    hasPlusSign: false,
+    hasUnsignedAmount: false,
     unsignedExpenseCount: 0,
   };
   const amountColumns = listAmountColumns(mapping);
   const seenDates = new Set<string>();
+
+  function inspectSign(text: string, isExpense: boolean): void {
+    if (/[-(]/.test(text)) evidence.negativeCount += 1;
+    else if (text.includes('+')) evidence.hasPlusSign = true;
+    else if (isExpense) evidence.unsignedExpenseCount += 1;
+    else evidence.hasUnsignedAmount = true;
+  }
 
   function inspectRow(row: CsvRow): void {
     const dateText = getCell(row, mapping.date);
@@ -74,12 +85,10 @@ function* collectEvidence(
       if (text === '') continue;
       evidence.amountSamples.set(inferDecimalMark(text), { text, row });
       if (column === mapping.moneyIn || !/[1-9]/.test(text)) continue;
-      if (/[-+(]/.test(text)) evidence.signedCount += 1;
-      else if (
-        column === mapping.moneyOut ||
-        parseTypeWord(getCell(row, mapping.type)) === 'expense'
-      )
-        evidence.unsignedExpenseCount += 1;
+      inspectSign(
+        text,
+        column === mapping.moneyOut || parseTypeWord(getCell(row, mapping.type)) === 'expense',
+      );
     }
   }
 
@@ -144,8 +153,9 @@ export function* settleColumnFormats(
   const evidence = yield* collectEvidence(rows, mapping, locale);
   const dateOrder = decideDateOrder(evidence, locale);
   const decimalMark = decideDecimalMark(evidence, input);
-  const isSigned = evidence.signedCount > evidence.unsignedExpenseCount;
-  const lacksDirection = mapping.amount !== null && mapping.type === null && !isSigned;
+  const isSigned = evidence.negativeCount > evidence.unsignedExpenseCount;
+  const lacksDirection =
+    mapping.amount !== null && mapping.type === null && !isSigned && evidence.hasUnsignedAmount;
   const questions: (ImportQuestion | undefined)[] = [
     dateOrder.question,
     decimalMark.question,
@@ -156,7 +166,7 @@ export function* settleColumnFormats(
     dateOrder: (dateOrder.question && answers.dateOrder) ?? dateOrder.value,
     decimalMark: (decimalMark.question && answers.decimalMark) ?? decimalMark.value,
     isSigned,
-    direction: answers.direction ?? 'saving',
+    direction: answers.direction ?? (evidence.hasPlusSign ? 'expense' : 'saving'),
     questions: questions.filter((question) => question !== undefined),
   };
 }

@@ -7,7 +7,8 @@ export type ColumnRole = Exclude<keyof typeof HEADINGS, 'memo'>;
 export type ColumnMapping = Record<ColumnRole, number | null> & { memo: number[] };
 
 // Columns of money that are not a record's amount.
-const EXCLUDED_WORD_PATTERN = /\b(?:balance|saldo|solde|total|target|limit|fee|card)\b/;
+const EXCLUDED_WORD_PATTERN =
+  /\b(?:balance|saldo|solde|total|goal|target|remaining|limit|fee|card)\b/;
 
 /** Returns the columns whose heading is one of the role's, in the role's order of preference. */
 function findExactColumns(headings: readonly string[], role: keyof typeof HEADINGS): number[] {
@@ -58,7 +59,13 @@ export function mapColumns(rawHeadings: readonly string[], rows: readonly CsvRow
   const moneyIn = findColumn(headings, 'moneyIn', [date, type, goal]);
   const moneyOut = findColumn(headings, 'moneyOut', [date, type, goal, moneyIn]);
   const hasInAndOut = moneyIn !== null && moneyOut !== null;
-  const amount = hasInAndOut ? null : findColumn(headings, 'amount', [date, moneyIn, moneyOut]);
+  const hasExactSide = (['moneyIn', 'moneyOut'] as const).some(
+    (role) => ![null, type].includes(findExactColumn(role)),
+  );
+  const singleAmount = hasExactSide
+    ? findExactColumn('amount')
+    : findColumn(headings, 'amount', [date, moneyIn, moneyOut]);
+  const amount = hasInAndOut ? null : singleAmount;
 
   return {
     date,
@@ -77,6 +84,21 @@ export function mapColumns(rawHeadings: readonly string[], rows: readonly CsvRow
 
 export function listAmountColumns({ amount, moneyIn, moneyOut }: ColumnMapping): number[] {
   return [amount, moneyIn, moneyOut].filter((column) => column !== null);
+}
+
+/** Returns the unmapped columns that, by their heading, might hold a record's amount. */
+export function listRivalColumns(rawHeadings: readonly string[], mapping: ColumnMapping): number[] {
+  if (mapping.moneyIn !== null && mapping.moneyOut !== null) return [];
+  const mappedColumns = Object.values(mapping).flat();
+  const moneyHeadings = [...HEADINGS.amount, ...HEADINGS.moneyIn, ...HEADINGS.moneyOut];
+  return rawHeadings.map(normalizeHeading).flatMap((heading, column) => {
+    // Beside a lone in or out column, an unknown heading may be the other direction.
+    const isRival =
+      mapping.amount === null
+        ? !EXCLUDED_WORD_PATTERN.test(heading)
+        : moneyHeadings.includes(heading);
+    return isRival && !mappedColumns.includes(column) ? [column] : [];
+  });
 }
 
 export function isMappingComplete(mapping: ColumnMapping): boolean {

@@ -59,7 +59,7 @@ export function* createCsvDraft(
     const result = reader.readRow(csvRow, formats);
     if ('code' in result)
       skipped.push({ ...result, line: csvRow.line, currency: reader.getGoal(csvRow).currency });
-    else rows.push(result);
+    else rows.push(...result);
   }
   yield* scaleProgress(
     forEachBatch(csvRows, (batch) => batch.forEach(readRow)),
@@ -67,6 +67,7 @@ export function* createCsvDraft(
     1,
   );
 
+  const unnamedRow = csvRows.find((row) => getCell(row, mapping.goal) === '');
   const { dateOrder, decimalMark, direction, questions } = formats;
   return {
     goals: [...new Set(rows.map(({ goal }) => goal))],
@@ -74,7 +75,7 @@ export function* createCsvDraft(
     skipped,
     questions: table.isMappingGuessed ? [{ topic: 'columns' }, ...questions] : questions,
     answers: { mapping, dateOrder, decimalMark, direction },
-    usesDefaultGoal: csvRows.some((row) => getCell(row, mapping.goal) === ''),
+    defaultGoal: unnamedRow ? reader.getGoal(unnamedRow) : null,
     statesCurrency: csvRows.every((row) =>
       isCurrencyCode(reader.getCurrencyText(row).toUpperCase()),
     ),

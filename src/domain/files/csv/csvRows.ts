@@ -5,7 +5,7 @@ import { normalizeLineEndings } from '../../text';
 import { FileError } from '../FileError';
 import { isDateText } from './dateText';
 import { removeFormulaGuard } from './formulaGuard';
-import { HEADINGS, normalizeHeading } from './vocabulary';
+import { isKnownHeading } from './vocabulary';
 
 export interface CsvRow {
   /** The 1-based line on which the row starts. */
@@ -14,7 +14,6 @@ export interface CsvRow {
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const KNOWN_HEADINGS = new Set(Object.values(HEADINGS).flat());
 const SAMPLE_LENGTH = 20_000;
 export const SAMPLE_ROW_COUNT = 50;
 const BATCH_ROW_COUNT = 2000;
@@ -27,9 +26,7 @@ function chooseDelimiter(text: string, locale: string): string {
       preview: SAMPLE_ROW_COUNT,
     });
     const cells = data.flat().map((cell) => cell.replace(/"/g, '').trim());
-    return cells.filter(
-      (cell) => KNOWN_HEADINGS.has(normalizeHeading(cell)) || isDateText(cell, locale),
-    ).length;
+    return cells.filter((cell) => isKnownHeading(cell) || isDateText(cell, locale)).length;
   });
   return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
 }

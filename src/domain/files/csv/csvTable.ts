@@ -1,3 +1,5 @@
+import { greatest } from 'd3-array';
+
 import { FALLBACK_CURRENCY_CODE } from '../../../constants/currencies';
 import { parseSignedAmount } from '../../money/parseAmount';
 import type { Task } from '../../task';
@@ -5,18 +7,20 @@ import { FileError } from '../FileError';
 import {
   isMappingComplete,
   listAmountColumns,
+  listRivalColumns,
   mapColumns,
   type ColumnMapping,
 } from './columnMapping';
-import { parseCsvRows, SAMPLE_ROW_COUNT, type CsvRow } from './csvRows';
+import { getCell, parseCsvRows, SAMPLE_ROW_COUNT, type CsvRow } from './csvRows';
 import { isDateText } from './dateText';
+import { isKnownHeading } from './vocabulary';
 
 export interface CsvTable {
   /** One per column. Empty strings when the file has no header. */
   headings: string[];
   rows: CsvRow[];
   mapping: ColumnMapping;
-  /** True when the headings did not identify the date and the amount. */
+  /** True when the headings leave the date or the amount column in doubt. */
   isMappingGuessed: boolean;
 }
 
@@ -80,13 +84,18 @@ function guessTable(allRows: CsvRow[], locale: string): CsvTable {
 /** Finds the header, skipping any title rows above it, and maps the columns. */
 export function* parseCsvTable(text: string, locale: string): Task<CsvTable> {
   const allRows = yield* parseCsvRows(text, locale);
-  const headerIndex = allRows
+  const candidates = allRows
     .slice(0, SAMPLE_ROW_COUNT)
-    .findIndex((row) => isMappingComplete(mapColumns(row.cells, [])) && !isRecordRow(row, locale));
-  const headings = allRows[headerIndex]?.cells;
-  if (!headings) return guessTable(allRows, locale);
+    .filter((row) => isMappingComplete(mapColumns(row.cells, [])) && !isRecordRow(row, locale));
+  // A title such as "Savings, year to date" resembles a header too.
+  const header = greatest(candidates, ({ cells }) => cells.filter(isKnownHeading).length);
+  if (!header) return guessTable(allRows, locale);
 
-  const rows = allRows.slice(headerIndex + 1);
+  const rows = allRows.slice(allRows.indexOf(header) + 1);
   if (rows.length === 0) throw new FileError('noRows');
-  return { headings, rows, mapping: mapColumns(headings, rows), isMappingGuessed: false };
+  const mapping = mapColumns(header.cells, rows);
+  const isMappingGuessed = listRivalColumns(header.cells, mapping).some((column) =>
+    rows.some((row) => isAmountText(getCell(row, column))),
+  );
+  return { headings: header.cells, rows, mapping, isMappingGuessed };
 }

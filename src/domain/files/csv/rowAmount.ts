@@ -1,5 +1,5 @@
-import { normalizeNumerals } from '../../money/digits';
-import { parseSignedAmount, type AmountFormat } from '../../money/parseAmount';
+import { removeFloatNoise } from '../../money/digits';
+import { normalizeAmountText, parseSignedAmount, type AmountFormat } from '../../money/parseAmount';
 import type { RecordType } from '../../types';
 import type { RowProblem } from '../import/types';
 import type { ColumnMapping } from './columnMapping';
@@ -11,9 +11,12 @@ interface RowAmountFormat extends AmountFormat {
   direction: RecordType;
 }
 
-/** Rewrites the accounting spellings: "5.00 DR", "5.00 CR" and a lone dash for no amount. */
+const UNROUNDED_FLOAT_PATTERN = /^-?\d+\.\d{10,}$/;
+
+/** Rewrites the spellings of exports: "5.00 DR", "5.00 CR", a lone dash and float noise. */
 export function getAmountText(row: CsvRow, column: number | null): string {
-  const text = normalizeNumerals(getCell(row, column));
+  const text = normalizeAmountText(getCell(row, column));
+  if (UNROUNDED_FLOAT_PATTERN.test(text)) return removeFloatNoise(Number(text));
   return text === '-' ? '' : text.replace(/([\d ])DR$/i, '$1-').replace(/([\d ])CR$/i, '$1+');
 }
 
@@ -26,7 +29,7 @@ function parseInAndOut(
   row: CsvRow,
   { moneyIn, moneyOut }: ColumnMapping,
   format: RowAmountFormat,
-): number | RowProblem {
+): number[] | RowProblem {
   const hasInflow = getAmountText(row, moneyIn) !== '';
   const hasOutflow = getAmountText(row, moneyOut) !== '';
   if (!hasInflow && !hasOutflow) return { code: 'amountMissing', value: '' };
@@ -35,28 +38,31 @@ function parseInAndOut(
   if (typeof inflow !== 'number') return inflow;
   const outflow = hasOutflow ? parseCell(row, moneyOut, format) : 0;
   if (typeof outflow !== 'number') return outflow;
-  if (inflow !== 0 && outflow !== 0) return { code: 'bothInAndOut', value: '' };
-  return inflow + (format.isSigned ? outflow : -outflow);
+  return [inflow, format.isSigned ? outflow : -outflow].filter((amount) => amount !== 0);
 }
 
-/** Returns the row's amount in minor units, negative for an expense. */
+/** Returns the row's non-zero amounts in minor units, negative for an expense. */
 export function parseRowAmount(
   row: CsvRow,
   mapping: ColumnMapping,
   format: RowAmountFormat,
-): number | RowProblem {
+): number[] | RowProblem {
   if (mapping.amount === null) return parseInAndOut(row, mapping, format);
 
   const amount = parseCell(row, mapping.amount, format);
-  if (typeof amount !== 'number' || amount === 0) return amount;
+  if (typeof amount !== 'number') return amount;
+  if (amount === 0) return [];
+
+  const hasOwnSign = format.isSigned || getAmountText(row, mapping.amount).includes('+');
   if (mapping.type === null)
-    return format.isSigned || format.direction === 'saving' ? amount : -amount;
+    return [hasOwnSign || format.direction === 'saving' ? amount : -amount];
 
   const typeText = getCell(row, mapping.type);
   const type = parseTypeWord(typeText);
-  if (type === null) return format.isSigned ? amount : { code: 'typeUnknown', value: typeText };
+  if (type === null) return hasOwnSign ? [amount] : { code: 'typeUnknown', value: typeText };
 
-  const expectsNegative = format.isSigned && type === 'expense';
-  if (amount < 0 !== expectsNegative) return { code: 'signConflict', value: typeText };
-  return type === 'expense' ? -Math.abs(amount) : amount;
+  const isNegative = amount < 0;
+  if (isNegative !== (format.isSigned && type === 'expense'))
+    return { code: 'signConflict', value: typeText };
+  return [type === 'expense' ? -Math.abs(amount) : amount];
 }

@@ -13,12 +13,12 @@ export const HEADINGS = {
     created at, timestamp, day, when`),
   amount: listWords(`amount, transaction amount, betrag, umsatz, bedrag, montant, importe, monto,
     importo, valor, kwota, belopp, 金額, 金额, sum, value, amt`),
-  moneyIn:
-    listWords(`money in, paid in, inflow, credit, credits, deposit, deposits, saving, savings,
-    saved, income, in, haben, einnahmen, einzahlung, eingang, ingreso, 入金, 入金額, 収入`),
+  moneyIn: listWords(`money in, paid in, inflow, credit, credits, deposit, deposits, income, in,
+    haben, einnahmen, einzahlung, eingang, ingreso, 入金, 入金額, 収入, saving, savings, saved`),
   moneyOut:
-    listWords(`money out, paid out, outflow, debit, debits, withdrawal, withdrawals, expense,
-    expenses, spent, out, soll, ausgaben, auszahlung, ausgang, debet, gasto, 出金, 出金額, 支出`),
+    listWords(`money out, paid out, outflow, debit, debits, withdrawal, withdrawals, withdraw,
+    withdrawn, expense, expenses, spent, out, soll, ausgaben, auszahlung, ausgang, debet, gasto,
+    出金, 出金額, 支出`),
   type: listWords(`income, type, transaction type, direction, debit credit, credit debit, dr cr, in out,
     income expense, kind, typ, art, tipo, af bij, 種類, 区分`),
   goal: listWords('goal, goal name, savings goal, objective, ziel, sparziel, objectif, 目標'),
@@ -32,6 +32,8 @@ export const HEADINGS = {
     transaction description, verwendungszweck, beschreibung, omschrijving, libellé, concepto,
     descripción, 内容, 摘要, memo, note, notes, comment, comments, notiz, toelichting, メモ, 備考`),
 };
+
+const KNOWN_HEADINGS = new Set(Object.values(HEADINGS).flat());
 
 const TYPE_WORDS: Record<RecordType, string[]> = {
   saving:
@@ -69,4 +71,8 @@ export function normalizeHeading(heading: string): string {
   return findHeadingCurrency(heading) && HEADINGS.amount.includes(withoutPreposition)
     ? withoutPreposition
     : text;
+}
+
+export function isKnownHeading(heading: string): boolean {
+  return KNOWN_HEADINGS.has(normalizeHeading(heading));
 }

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { toLocalDay } from '../../days';
+import { removeFloatNoise } from '../../money/digits';
 import { parseAmount, type AmountResult } from '../../money/parseAmount';
 import { forEachBatch, type Task } from '../../task';
 import { normalizeMemo } from '../../text';
@@ -49,11 +50,8 @@ export const greenStashSchema = v.object({
 
 export type GreenStashBackup = v.InferOutput<typeof greenStashSchema>;
 
-// Enough for every currency, and few enough to drop floating-point noise.
-const FLOAT_DECIMALS = 4;
-
 function parseFloatAmount(amount: number, currency: string): AmountResult {
-  return parseAmount(amount.toFixed(FLOAT_DECIMALS), { currency, decimalMark: '.' });
+  return parseAmount(removeFloatNoise(amount), { currency, decimalMark: '.' });
 }
 
 function readTransaction(
@@ -91,7 +89,7 @@ export function* createGreenStashDraft(
     skipped: [],
     questions: [{ topic: 'currency' }],
     answers: {},
-    usesDefaultGoal: false,
+    defaultGoal: null,
     statesCurrency: false,
   };
   const directory = new GoalDirectory(storedGoals);

@@ -11,3 +11,8 @@ export function resolveTarget(
     ? parseAmount(typedText ?? '', { currency, decimalMark })
     : { minor: targetMinor };
 }
+
+/** Identifies a goal's typed target across previews, in which the default goal may be renamed. */
+export function getTargetKey(goal: ImportGoal, defaultGoal: ImportGoal | null): string {
+  return goal === defaultGoal ? 'default' : `name:${goal.name}`;
+}

@@ -40,8 +40,8 @@ export interface ImportDraft {
   questions: ImportQuestion[];
   /** The answers in effect, including the preselected ones. */
   answers: ImportAnswers;
-  /** True when some row names no goal. */
-  usesDefaultGoal: boolean;
+  /** The goal of the rows that name none. Null when every row names one. */
+  defaultGoal: ImportGoal | null;
   statesCurrency: boolean;
 }
 
