@@ -101,6 +101,8 @@ const config: ExpoConfig = {
       },
     ],
     ['react-native-android-widget', androidWidgets],
+    // The text is English, so the layout is not mirrored.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-dev-client', { addGeneratedScheme: isDevelopmentBuild }],
     [
       'expo-splash-screen',

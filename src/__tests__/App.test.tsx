@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Linking } from 'react-native';
+import { AccessibilityInfo, AppState, BackHandler, Linking } from 'react-native';
 
 import { createDemoData } from '../../dev/sampleData/createDemoData';
 import { buildData, buildQuickItem, buildRule } from '../../test/builders';
@@ -8,6 +8,7 @@ import { pressControl, renderApp, typeText } from '../../test/renderApp';
 import { createStorageWith } from '../../test/TestApp';
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['performance'] }));
+afterEach(() => Linking.getInitialURL.mockResolvedValue(null));
 
 async function openGoal(overrides) {
   const app = await renderApp({
@@ -150,11 +151,12 @@ test('the error boundary offers a way back to Goals', async () => {
   const DatePicker = () => {
     throw new Error('Render failed');
   };
-  await renderApp({ serviceOverrides: { DatePicker } });
-  await pressControl('Create a goal');
-  await pressControl(/^Start date/);
+  Linking.getInitialURL.mockResolvedValue('tuckaway://goal/bike');
+  await renderApp({ data: buildData(), serviceOverrides: { DatePicker } });
+  await pressControl('+ Saving');
+  await pressControl(/^Date/);
   await pressControl('Back to Goals');
-  expect(await screen.findByText('Create your first goal')).toBeOnTheScreen();
+  expect(await screen.findByText('Total saved')).toBeOnTheScreen();
   consoleError.mockRestore();
 });
 
@@ -192,4 +194,24 @@ test('a link asks before it replaces a changed form', async () => {
   await pressControl('Discard');
   await advanceTime(1000);
   expect(screen.getByText('+ Saving')).toBeOnTheScreen();
+});
+
+test('a dialog closes when the app goes to the background', async () => {
+  await openGoal();
+  await pressControl('Goal menu');
+  expect(screen.getByText('Move money')).toBeOnTheScreen();
+  const [, handleChange] = AppState.addEventListener.mock.lastCall;
+  await act(() => handleChange('background'));
+  await advanceTime(1);
+  expect(screen.queryByText('Move money')).toBeNull();
+});
+
+test("Android's Back asks before it discards a changed form", async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openGoal();
+  await pressControl('+ Saving');
+  await typeText('Amount', '1');
+  const [, handleBackPress] = addListener.mock.lastCall;
+  await act(() => handleBackPress());
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -19,7 +19,9 @@ export const ROLE_COLORS = {
     card: '#2D2D2D',
     divider: '#404040',
     inputBorder: '#868E96',
-    text: '#FFFFFF',
+    // Must differ from the light page colour: Unistyles restyles natively, and React later skips a
+    // colour that equals the one it rendered under the previous theme.
+    text: '#FEFEFE',
     muted: '#B4BAC0',
     saving: '#6FD58A',
     expense: '#FF98A0',

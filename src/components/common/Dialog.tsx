@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AppState, KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
@@ -25,6 +25,15 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const insets = useSafeAreaInsets();
+
+  // Returning to the app can raise a confirmation, and iOS cannot present two sibling modals.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status === 'background') onDismiss();
+    });
+    return () => subscription.remove();
+  }, [onDismiss]);
+
   return (
     <Modal
       transparent

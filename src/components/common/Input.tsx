@@ -37,6 +37,8 @@ export function Input({
         ref={inputRef}
         aria-label={label}
         multiline={multiline}
+        // iOS reveals a focused input in the enclosing scroll view only if it does not scroll itself.
+        scrollEnabled={false}
         maxFontSizeMultiplier={MAX_FONT_SIZES.amount / fontSize}
         placeholderTextColor={theme.colors.muted}
         cursorColor={theme.colors.accent}

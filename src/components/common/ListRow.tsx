@@ -93,7 +93,8 @@ export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): Reac
       {...content}
       trailing={
         <Switch
-          aria-label={content.title}
+          // Switch does not map aria-label on phones.
+          accessibilityLabel={content.title}
           value={value}
           onValueChange={onChange}
           hitSlop={SPACING.md}

@@ -5,7 +5,6 @@ import ReorderableList, {
   type ReorderableListProps,
 } from 'react-native-reorderable-list';
 
-import { SPACING } from '../../constants/tokens';
 import { ReorderHandle } from './ReorderHandle';
 import { LIST_CONTENT_STYLE } from './ScrollContent';
 
@@ -20,6 +19,9 @@ interface SortableListProps<Item> extends Pick<
   onReorder: (orderedIds: string[]) => Promise<void>;
 }
 
+// Above the drift of an ordinary tap, which an active pan would cancel.
+const PAN_THRESHOLD = 10;
+
 export function SortableList<Item extends { id: string }>({
   items,
   getName,
@@ -31,7 +33,10 @@ export function SortableList<Item extends { id: string }>({
   const [pendingItems, setPendingItems] = useState<Item[] | null>(null);
   const visibleItems = pendingItems ?? items;
   // A vertical threshold leaves horizontal swipes to the navigator.
-  const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-SPACING.xs, SPACING.xs]), []);
+  const panGesture = useMemo(
+    () => Gesture.Pan().activeOffsetY([-PAN_THRESHOLD, PAN_THRESHOLD]),
+    [],
+  );
 
   async function moveItem(fromIndex: number, toIndex: number): Promise<void> {
     const reordered = reorderItems(visibleItems, fromIndex, toIndex);

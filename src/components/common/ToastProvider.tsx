@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -16,6 +16,8 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const lastIdRef = useRef(0);
 
   const showToast = useCallback<ShowToast>((request) => {
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
     lastIdRef.current += 1;
     const toast = { ...request, id: lastIdRef.current };
     setToasts((current) => [toast, ...current]);

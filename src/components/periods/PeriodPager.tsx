@@ -33,7 +33,7 @@ export function PeriodPager({
     <AppText
       variant="subheading"
       align="center"
-      aria-live="polite"
+      accessibilityLiveRegion="polite"
       maxFontSize={MAX_FONT_SIZES.amount}
     >
       {title}

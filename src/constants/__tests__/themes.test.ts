@@ -56,3 +56,12 @@ test.each(Object.entries(CATEGORY_COLORS))(
     expect(getContrast(color, ROLE_COLORS.dark.card)).toBeGreaterThanOrEqual(AA_GRAPHIC_CONTRAST);
   },
 );
+
+test('no colour has one role in light and another in dark', () => {
+  const collisions = Object.entries(ROLE_COLORS.light).filter(([lightRole, color]) =>
+    Object.entries(ROLE_COLORS.dark).some(
+      ([darkRole, darkColor]) => darkRole !== lightRole && darkColor === color,
+    ),
+  );
+  expect(collisions).toEqual([]);
+});

@@ -6,7 +6,7 @@ export const data = {
   exportCsv: 'Export CSV',
   exportHint: 'Every record, for a spreadsheet',
   backUp: 'Back up',
-  lastBackup: 'Last backup made {{date}}',
+  lastBackup: 'Last backup file created {{date}}',
   noBackup: 'No backup made yet',
   privacy:
     "Tuckaway sends nothing anywhere. Your data stays on this phone and in the phone's own backup.",
