@@ -33,11 +33,11 @@ const DATA = buildData({
   settings: { showFutureRecurring: true },
 });
 
-const press =
+const pressButtons =
   (...names) =>
   (app) =>
-    app.press(...names);
-const choose = (name) => (app) => app.choose(name);
+    app.pressButtons(...names);
+const chooseOption = (name) => (app) => app.chooseOption(name);
 const openTab = (name) => (app) => app.openTab(name);
 const chooseFile = (name, expectedText) => async (app) => {
   await app.chooseFile(`test/fixtures/${name}`);
@@ -49,47 +49,47 @@ const WALKS = {
   'empty app': {
     steps: [
       ['goals-empty'],
-      ['goal-editor-errors', press('New goal', 'Save')],
-      ['currency-dialog', press(/^Currency/)],
-      ['date-dialog', press(/^AED/, /^Goal date/)],
-      ['discard-dialog', press('Cancel', 'Back')],
-      ['calendar-empty', press('Discard'), openTab('Calendar')],
+      ['goal-editor-errors', pressButtons('New goal', 'Save')],
+      ['currency-dialog', pressButtons(/^Currency/)],
+      ['date-dialog', pressButtons(/^AED/, /^Goal date/)],
+      ['discard-dialog', pressButtons('Cancel', 'Back')],
+      ['calendar-empty', pressButtons('Discard'), openTab('Calendar')],
       ['reports-empty', openTab('Reports')],
-      ['search-empty', press('Search')],
-      ['import', press('Back'), openTab('Settings'), press(/^Import/)],
+      ['search-empty', pressButtons('Search')],
+      ['import', pressButtons('Back'), openTab('Settings'), pressButtons(/^Import/)],
       ['import-questions', chooseFile('ambiguous.csv', 'Preview')],
     ],
   },
   goals: {
     data: DATA,
     steps: [
-      ['goals', press('Archived')],
-      ['reorder-menu', press('Reorder Trip')],
-      ['goal-detail', press('Cancel', GOAL_CARD)],
-      ['history', press('See all')],
-      ['record-editor', press(/^Inheritance/)],
-      ['delete-dialog', press('Delete record')],
-      ['goal-menu', press('Cancel', 'Back', 'Back', 'Goal menu')],
-      ['archive-dialog', press('Archive goal')],
-      ['goal-editor', press('Cancel', 'Goal menu', 'Edit goal')],
-      ['currency-warning', press(/^Currency/, /^AED/, 'Save')],
-      ['toast', press('Cancel', 'Back', 'Discard', /^Coffee skip/)],
+      ['goals', pressButtons('Archived')],
+      ['reorder-menu', pressButtons('Reorder Trip')],
+      ['goal-detail', pressButtons('Cancel', GOAL_CARD)],
+      ['history', pressButtons('See all')],
+      ['record-editor', pressButtons(/^Inheritance/)],
+      ['delete-dialog', pressButtons('Delete record')],
+      ['goal-menu', pressButtons('Cancel', 'Back', 'Back', 'Goal menu')],
+      ['archive-dialog', pressButtons('Archive goal')],
+      ['goal-editor', pressButtons('Cancel', 'Goal menu', 'Edit goal')],
+      ['currency-warning', pressButtons(/^Currency/, /^AED/, 'Save')],
+      ['toast', pressButtons('Cancel', 'Back', 'Discard', /^Coffee skip/)],
     ],
   },
   'goal menu': {
     data: DATA,
     steps: [
-      ['rules', press(GOAL_CARD, 'Goal menu', 'Recurring rules')],
-      ['rule-editor-monthly', press(/^Payday/)],
-      ['rule-editor-weekly', choose('Weekly')],
-      ['quick-items', press('Back', 'Discard', 'Back', 'Goal menu', 'Quick items')],
-      ['quick-item-editor', press(GOAL_CARD)],
-      ['move', press('Back', 'Back', 'Goal menu', 'Move money')],
-      ['correct-balance', press('Back', 'Goal menu', 'Correct balance')],
-      ['goal-reached', press('Back', 'Back', /^Trip/)],
+      ['rules', pressButtons(GOAL_CARD, 'Goal menu', 'Recurring rules')],
+      ['rule-editor-monthly', pressButtons(/^Payday/)],
+      ['rule-editor-weekly', chooseOption('Weekly')],
+      ['quick-items', pressButtons('Back', 'Discard', 'Back', 'Goal menu', 'Quick items')],
+      ['quick-item-editor', pressButtons(GOAL_CARD)],
+      ['move', pressButtons('Back', 'Back', 'Goal menu', 'Move money')],
+      ['correct-balance', pressButtons('Back', 'Goal menu', 'Correct balance')],
+      ['goal-reached', pressButtons('Back', 'Back', /^Trip/)],
       [
         'finish-goal',
-        press('Finish goal'),
+        pressButtons('Finish goal'),
         (app) => app.getControl('Record the purchase', 'switch').click(),
       ],
     ],
@@ -97,17 +97,17 @@ const WALKS = {
   'calendar and reports': {
     data: DATA,
     steps: [
-      ['calendar', openTab('Calendar'), press(/January 14,/)],
-      ['calendar-upcoming', press(/January 20,/)],
-      ['month-dialog', press(/Choose a month/)],
-      ['goal-selector', press('Cancel', /^Goal: /)],
-      ['report-monthly', press(LONG_NAME), openTab('Reports')],
-      ['report-yearly', choose('Yearly')],
-      ['report-weekly', choose('Weekly')],
-      ['period-records', press(/^Thursday/)],
+      ['calendar', openTab('Calendar'), pressButtons(/January 14,/)],
+      ['calendar-upcoming', pressButtons(/January 20,/)],
+      ['month-dialog', pressButtons(/Choose a month/)],
+      ['goal-selector', pressButtons('Cancel', /^Goal: /)],
+      ['report-monthly', pressButtons(LONG_NAME), openTab('Reports')],
+      ['report-yearly', chooseOption('Yearly')],
+      ['report-weekly', chooseOption('Weekly')],
+      ['period-records', pressButtons(/^Thursday/)],
       [
         'search',
-        press('Back', 'Search', 'Dates'),
+        pressButtons('Back', 'Search', 'Dates'),
         (app) => app.fillFields({ 'Search memos and categories': 'an' }),
       ],
     ],
@@ -116,19 +116,23 @@ const WALKS = {
     data: DATA,
     steps: [
       ['settings', openTab('Settings')],
-      ['categories', press(/^Categories/)],
-      ['category-editor', press('New category')],
-      ['delete-all-dialog', press('Back', 'Back', /^Delete all data/)],
-      ['delete-all-second-dialog', press('Delete all data')],
-      ['restore-error', press('Cancel', /^Restore/), chooseFile('statement.csv', 'use Import')],
+      ['categories', pressButtons(/^Categories/)],
+      ['category-editor', pressButtons('New category')],
+      ['delete-all-dialog', pressButtons('Back', 'Back', /^Delete all data/)],
+      ['delete-all-second-dialog', pressButtons('Delete all data')],
+      [
+        'restore-error',
+        pressButtons('Cancel', /^Restore/),
+        chooseFile('statement.csv', 'use Import'),
+      ],
       ['restore-preview', chooseFile('format1/backup.json', 'It will replace')],
-      ['import-preview', press('Back', /^Import/), chooseFile('statement.csv', 'Preview')],
-      ['import-columns', press('Change columns')],
+      ['import-preview', pressButtons('Back', /^Import/), chooseFile('statement.csv', 'Preview')],
+      ['import-columns', pressButtons('Change columns')],
       [
         'restore-done',
-        press('Back', /^Restore/),
+        pressButtons('Back', /^Restore/),
         chooseFile('format1/backup.json', 'It will replace'),
-        press('Restore'),
+        pressButtons('Restore'),
       ],
     ],
   },
@@ -161,7 +165,7 @@ test.describe('with reduced motion', () => {
 
   test('the ring jumps to its value instead of sweeping', async ({ app }) => {
     await app.launch({ data: DATA });
-    await app.press(GOAL_CARD);
+    await app.pressButtons(GOAL_CARD);
     const recordedOffsets = await app.screen
       .locator('circle')
       .nth(1)
@@ -173,7 +177,7 @@ test.describe('with reduced motion', () => {
         );
         return offsets;
       });
-    await app.press(`${LONG_NAME} +$1,234,567.89`);
+    await app.pressButtons(`${LONG_NAME} +$1,234,567.89`);
     await app.expectText('Progress 100 %');
     await app.page.clock.runFor(1000);
     const offsets = await recordedOffsets.evaluate((values) => [...values]);

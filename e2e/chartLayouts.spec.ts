@@ -45,9 +45,9 @@ for (const { name: variantName, path, options } of [DISPLAY_VARIANTS[0], DISPLAY
       test(`charts of ${dataName} have whole labels`, async ({ app }) => {
         await app.launch({ data: buildData(data), path });
         await app.openTab('Reports');
-        await app.press(/^Goal: /, 'Bike');
+        await app.pressButtons(/^Goal: /, 'Bike');
         for (const period of ['Monthly', 'Yearly', 'Weekly']) {
-          await app.choose(period);
+          await app.chooseOption(period);
           await auditScreen(app, `${dataName}-${period}`);
         }
       });

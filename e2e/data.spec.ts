@@ -14,12 +14,12 @@ async function openSettings(
 }
 
 async function deleteAllData(app) {
-  await app.press(/^Delete all data,/, 'Delete all data', 'Delete everything', 'Dismiss');
+  await app.pressButtons(/^Delete all data,/, 'Delete all data', 'Delete everything', 'Dismiss');
 }
 
 async function startImport(app, path) {
   await app.openTab('Settings');
-  await app.press(/^Import,/);
+  await app.pressButtons(/^Import,/);
   await app.chooseFile(path);
 }
 
@@ -35,34 +35,34 @@ test('an exported file imports into an empty app', async ({ app }) => {
   const path = await app.downloadFile(/^Export CSV/);
   await deleteAllData(app);
   await startImport(app, path);
-  await app.press('Import 1 record', /^Bike/);
+  await app.pressButtons('Import 1 record', /^Bike/);
   await app.expectText('Balance $19.99 of $500.00', '=1+1');
 });
 
 test('a backup restores from the empty Goals screen', async ({ app }) => {
   await openSettings(app);
   const path = await app.downloadFile(/^Back up/);
-  await app.expectText('Last backup made Jan 15, 2027');
+  await app.expectText('Last backup file created Jan 15, 2027');
   await deleteAllData(app);
   await app.openTab('Goals');
-  await app.press('Restore a backup');
+  await app.pressButtons('Restore a backup');
   await app.chooseFile(path);
-  await app.press('Restore', 'Done');
+  await app.pressButtons('Restore', 'Done');
   await app.expectText('Balance $19.99');
 });
 
 test('a restore shows what it replaces and can be undone', async ({ app }) => {
   await openSettings(app);
-  await app.press(/^Restore a backup/);
+  await app.pressButtons(/^Restore a backup/);
   await app.chooseFile(BACKUP_PATH);
   await app.expectText('Goals 3', 'It will replace Bike Goals 1 Records 1');
-  await app.press('Restore', 'Undo restore');
+  await app.pressButtons('Restore', 'Undo restore');
   await app.expectText('Total saved $19.99');
 });
 
 test('a CSV file given to Restore is refused', async ({ app }) => {
   await openSettings(app);
-  await app.press(/^Restore a backup/);
+  await app.pressButtons(/^Restore a backup/);
   await app.chooseFile(STATEMENT_PATH);
   await app.expectText("This isn't a Tuckaway backup");
 });
@@ -70,9 +70,9 @@ test('a CSV file given to Restore is refused', async ({ app }) => {
 test('a statement goes to the chosen goal once, and its bad row is listed', async ({ app }) => {
   await app.launch({ data: buildData({ goals: buildTwoGoals() }) });
   await startImport(app, STATEMENT_PATH);
-  await app.press(/^Add to goal/, 'Trip');
+  await app.pressButtons(/^Add to goal/, 'Trip');
   await app.expectText("Line 6 “offen” isn't an amount");
-  await app.press('Import 2 records');
+  await app.pressButtons('Import 2 records');
   await expect(app.getControl(/^Trip/)).toContainText('$1,227.25');
   await startImport(app, STATEMENT_PATH);
   await app.expectText('Nothing new');
@@ -84,12 +84,12 @@ test('an ambiguous file is imported as answered, into a goal created in the prev
 }) => {
   await app.launch();
   await startImport(app, 'test/fixtures/ambiguous.csv');
-  await app.choose('Day first');
-  await app.choose('Expenses');
-  await app.press('Import 1 record');
+  await app.chooseOption('Day first');
+  await app.chooseOption('Expenses');
+  await app.pressButtons('Import 1 record');
   await app.expectText('Enter an amount');
   await app.fillFields({ 'Name of the new goal': 'Jar', 'Target for Jar': '100' });
-  await app.press('Import 1 record', /^Jar/);
+  await app.pressButtons('Import 1 record', /^Jar/);
   await app.expectText('−$5.00 Feb 10, 2026');
 });
 
@@ -97,48 +97,48 @@ test('a GreenStash backup is imported in the chosen currency', async ({ app }) =
   await app.launch();
   await startImport(app, 'test/fixtures/greenstash.json');
   await app.pickCurrency(/^Currency/, 'EUR');
-  await app.press('Import 1 record');
+  await app.pressButtons('Import 1 record');
   await app.expectText('Balance €19.99 Target €900.00');
 });
 
 test('unreadable data can be replaced by a backup', async ({ app }) => {
   await app.launch({ storedValues: UNREADABLE_VALUES });
-  await app.press('Restore a backup');
+  await app.pressButtons('Restore a backup');
   await app.chooseFile(BACKUP_PATH);
-  await app.press('Restore');
+  await app.pressButtons('Restore');
   await app.expectText('Balance $310.06');
 });
 
 test('starting afresh from unreadable data asks twice', async ({ app }) => {
   await app.launch({ storedValues: UNREADABLE_VALUES });
-  await app.press('Start afresh', 'Delete all data', 'Delete everything');
+  await app.pressButtons('Start afresh', 'Delete all data', 'Delete everything');
   await app.expectText('Create your first goal');
 });
 
 test('a category is added, refused as a duplicate, recoloured and deleted', async ({ app }) => {
   await openSettings(app);
-  await app.press(/^Categories/, 'New category');
+  await app.pressButtons(/^Categories/, 'New category');
   await app.fillFields({ Name: 'food' });
-  await app.press('Save');
+  await app.pressButtons('Save');
   await app.expectText('You already have a category with this name');
   await app.fillFields({ Name: 'Pets' });
-  await app.choose('Brown');
-  await app.press('Save', 'Pets');
+  await app.chooseOption('Brown');
+  await app.pressButtons('Save', 'Pets');
   await expect(app.getControl('Brown', 'radio')).toBeChecked();
-  await app.press('Delete category', 'Delete category');
+  await app.pressButtons('Delete category', 'Delete category');
   await app.expectText('Expenses');
   await expect(app.getControl('Pets')).toBeHidden();
 });
 
 test('a second tap on Restore leaves Undo available', async ({ app, page }) => {
   await openSettings(app);
-  await app.press(/^Restore a backup/);
+  await app.pressButtons(/^Restore a backup/);
   await app.chooseFile(BACKUP_PATH);
-  await app.press('Restore');
+  await app.pressButtons('Restore');
   await app.expectText('Backup restored');
   await page.mouse.down();
   await page.mouse.up();
-  await app.press('Undo restore');
+  await app.pressButtons('Undo restore');
   await app.expectText('Total saved $19.99');
 });
 
@@ -146,7 +146,7 @@ test('a typed target stays with its goal when another new goal appears', async (
   await app.launch({ data: buildData() });
   await startImport(app, 'test/fixtures/named-goals.csv');
   await app.fillFields({ 'Target for Car': '9000' });
-  await app.press(/^Add to goal/, 'A new goal');
+  await app.pressButtons(/^Add to goal/, 'A new goal');
   await expect(app.getControl('Target for Imported', 'textbox')).toHaveValue('');
   await expect(app.getControl('Target for Car', 'textbox')).toHaveValue('9000');
 });

@@ -9,27 +9,27 @@ async function expectGoalOrder(app, expectedIds) {
 
 test('a saving takes the amount and three taps', async ({ app, page }) => {
   await app.launch({ data: buildData() });
-  await app.press(/^Bike/, '+ Saving');
+  await app.pressButtons(/^Bike/, '+ Saving');
   await expect(app.getControl('Amount', 'textbox')).toBeFocused();
   await page.keyboard.type('19.99');
-  await app.press('Save');
+  await app.pressButtons('Save');
   await app.expectText('Balance $19.99');
 });
 
 test('an example fills in the editor, and the opening amount becomes a record', async ({ app }) => {
   await app.launch();
-  await app.press('Holiday');
+  await app.pressButtons('Holiday');
   await app.fillFields({ 'Target amount': '900', 'Already saved (optional)': '90' });
-  await app.press('Save');
+  await app.pressButtons('Save');
   await app.expectText('Holiday', 'Already saved +$90.00');
 });
 
 test('bad input gets a message under its field and stays typed', async ({ app }) => {
   await app.launch();
-  await app.press('New goal');
+  await app.pressButtons('New goal');
   await app.fillFields({ Name: ' ', 'Target amount': '1.234' });
   await app.pickDate('Goal date', '2027-01-01');
-  await app.press('Save');
+  await app.pressButtons('Save');
   await app.expectText(
     'Name Enter a name',
     'Too many decimals. USD has 2',
@@ -40,21 +40,21 @@ test('bad input gets a message under its field and stays typed', async ({ app })
 
 test('leaving a changed form asks first', async ({ app }) => {
   await app.launch();
-  await app.press('New goal');
+  await app.pressButtons('New goal');
   await app.fillFields({ Name: 'Bike' });
-  await app.press('Back', 'Keep editing');
+  await app.pressButtons('Back', 'Keep editing');
   await expect(app.getControl('Name', 'textbox')).toHaveValue('Bike');
-  await app.press('Back', 'Discard');
+  await app.pressButtons('Back', 'Discard');
   await app.expectText('Create your first goal');
 });
 
 test('changing the currency warns with both balances', async ({ app }) => {
   await app.launch({ data: buildData({ records: [buildRecord(1050)] }) });
-  await app.press(/^Bike/, 'Goal menu', 'Edit goal');
+  await app.pressButtons(/^Bike/, 'Goal menu', 'Edit goal');
   await app.pickCurrency(/^Currency/, 'JPY');
-  await app.press('Save');
+  await app.pressButtons('Save');
   await expect(app.dialog).toContainText('$10.50 becomes ¥11. 1 amount will be rounded.');
-  await app.press('Change currency');
+  await app.pressButtons('Change currency');
   await app.expectText('Balance ¥11 of ¥500');
 });
 
@@ -74,23 +74,23 @@ test('dragging a handle reorders the goals', async ({ app, page }) => {
 
 test('Move up reorders without dragging', async ({ app }) => {
   await app.launch({ data: buildData({ goals: buildTwoGoals() }) });
-  await app.press('Reorder Trip', 'Move up');
+  await app.pressButtons('Reorder Trip', 'Move up');
   await expectGoalOrder(app, ['trip', 'bike']);
 });
 
 test('an archived goal sits under a collapsed header', async ({ app }) => {
   await app.launch({ data: buildData({ goals: buildTwoGoals() }) });
-  await app.press(/^Bike/, 'Goal menu', 'Archive goal');
+  await app.pressButtons(/^Bike/, 'Goal menu', 'Archive goal');
   await expect(app.dialog).toContainText('rules post nothing');
-  await app.press('Archive goal', 'Back');
+  await app.pressButtons('Archive goal', 'Back');
   await expect(app.getControl(/^Bike/)).toBeHidden();
-  await app.press('Archived');
+  await app.pressButtons('Archived');
   await expect(app.getControl(/^Bike/)).toBeVisible();
 });
 
 test('milestone chips follow the live balance', async ({ app }) => {
   await app.launch({ data: buildData({ records: [buildRecord(13_000)] }) });
-  await app.press(/^Bike/);
+  await app.pressButtons(/^Bike/);
   await expect(app.getControl(/^25.% milestone reached/, 'img')).toBeVisible();
   await app.addRecord('+ Expense', { Amount: '10' });
   await expect(app.getControl(/^25.% milestone not reached/, 'img')).toBeVisible();
@@ -104,24 +104,24 @@ test('an existing record moves only to a goal of its currency', async ({ app }) 
   await app.launch({
     data: buildData({ goals, records: [buildRecord(100, { memo: 'Misfiled' })] }),
   });
-  await app.press(/^Bike/, 'See all', /^Misfiled/, /^Goal: /);
+  await app.pressButtons(/^Bike/, 'See all', /^Misfiled/, /^Goal: /);
   await expect(app.dialog).not.toContainText('Kyoto');
-  await app.press('Trip', 'Save');
+  await app.pressButtons('Trip', 'Save');
   await app.expectText('No records yet');
 });
 
 test('switching type clears a category of the other kind', async ({ app }) => {
   await app.launch({ data: buildData() });
-  await app.press(/^Bike/, '+ Expense');
-  for (const name of ['Food', 'Saving', 'Expense']) await app.choose(name);
+  await app.pressButtons(/^Bike/, '+ Expense');
+  for (const name of ['Food', 'Saving', 'Expense']) await app.chooseOption(name);
   await expect(app.getControl('Food', 'radio')).not.toBeChecked();
 });
 
 test('a record is deleted after confirmation', async ({ app }) => {
   await app.launch({ data: buildData({ records: [buildRecord(100, { memo: 'Mistake' })] }) });
-  await app.press(/^Bike/, /^Mistake/, 'Delete record');
+  await app.pressButtons(/^Bike/, /^Mistake/, 'Delete record');
   await expect(app.dialog).toContainText('Delete this record?');
-  await app.press('Delete record');
+  await app.pressButtons('Delete record');
   await app.expectText('Balance $0.00');
 });
 
@@ -130,7 +130,7 @@ test('the full history scrolls to the oldest record', async ({ app, page }) => {
     buildRecord(1, { memo: `Entry ${index},` }),
   );
   await app.launch({ data: buildData({ records }) });
-  await app.press(/^Bike/, 'See all');
+  await app.pressButtons(/^Bike/, 'See all');
   await page.mouse.move(200, 400);
   await expect(async () => {
     await page.mouse.wheel(0, 50_000);
@@ -140,8 +140,8 @@ test('the full history scrolls to the oldest record', async ({ app, page }) => {
 
 test('quick items are added and reordered', async ({ app }) => {
   await app.launch({ data: buildData({ quickItems: [buildQuickItem()] }) });
-  await app.press(/^Bike/, 'Goal menu', 'Quick items', 'New quick item');
+  await app.pressButtons(/^Bike/, 'Goal menu', 'Quick items', 'New quick item');
   await app.fillFields({ Label: 'Walked', Amount: '2,50' });
-  await app.press('Save', 'Reorder Walked', 'Move up', 'Back');
+  await app.pressButtons('Save', 'Reorder Walked', 'Move up', 'Back');
   await app.expectText('Walked +$2.50 Coffee skip +$3.00');
 });

@@ -3,12 +3,12 @@ import { expect, test } from './support/fixtures';
 
 async function openRules(app, rules) {
   await app.launch({ data: buildData({ rules }) });
-  await app.press(/^Bike/, 'Goal menu', 'Recurring rules');
+  await app.pressButtons(/^Bike/, 'Goal menu', 'Recurring rules');
 }
 
 test('a back-dated rule says what it adds before Save', async ({ app }) => {
   await openRules(app, []);
-  await app.press('New rule');
+  await app.pressButtons('New rule');
   await app.fillFields({ Amount: '100', 'Day of the month': '1' });
   await app.pickDate('Start date', '2024-02-01');
   await app.expectText('Adds 36 records, $3,600.00');
@@ -16,24 +16,24 @@ test('a back-dated rule says what it adds before Save', async ({ app }) => {
 
 test('a fortnightly rule shows its next three dates', async ({ app }) => {
   await openRules(app, []);
-  await app.press('New rule');
-  await app.choose('Weekly');
-  await app.choose('2 weeks');
+  await app.pressButtons('New rule');
+  await app.chooseOption('Weekly');
+  await app.chooseOption('2 weeks');
   await app.expectText('Fri, Jan 29, 2027 Fri, Feb 12, 2027 Fri, Feb 26, 2027');
 });
 
 test('a start in year 0001 is refused with a message', async ({ app }) => {
   await openRules(app, []);
-  await app.press('New rule');
+  await app.pressButtons('New rule');
   await app.fillFields({ Amount: '100' });
   await app.pickDate('Start date', '0001-01-01');
-  await app.press('Save');
+  await app.pressButtons('Save');
   await app.expectText('The date must be in 1970 or later');
 });
 
 test('Skip next moves the next date', async ({ app }) => {
   await openRules(app, [buildRule()]);
-  await app.press('Skip next');
+  await app.pressButtons('Skip next');
   await app.expectText('Next: Mon, Mar 1, 2027');
 });
 
@@ -41,7 +41,7 @@ test('a rule that starts next week posts nothing, whichever screens are opened',
   app,
 }) => {
   await openRules(app, [buildRule({ weekdays: [5], startDate: '2027-01-22' })]);
-  await app.press(/^Saving/, 'Back', 'Back', 'Back', 'Search', 'Back');
+  await app.pressButtons(/^Saving/, 'Back', 'Back', 'Back', 'Search', 'Back');
   for (const tab of ['Calendar', 'Reports', 'Settings', 'Goals']) await app.openTab(tab);
   expect((await app.readStoredState()).records).toEqual([]);
 });
@@ -74,7 +74,7 @@ test.describe('after the clock was a year ahead', () => {
   });
 
   test('the repair removes the early records', async ({ app }) => {
-    await app.press('Remove 52 records');
+    await app.pressButtons('Remove 52 records');
     await app.expectText('Balance $0.00');
   });
 
@@ -87,10 +87,10 @@ test.describe('after the clock was a year ahead', () => {
   });
 
   test('the repair is offered once', async ({ app }) => {
-    await app.press('Leave as it is');
+    await app.pressButtons('Leave as it is');
     await expect(app.dialog).toBeHidden();
     await app.relaunch();
-    await app.press(/^Bike/);
+    await app.pressButtons(/^Bike/);
     await app.expectText('includes $5,200.00 dated later');
   });
 });

@@ -28,36 +28,36 @@ for (const saver of SAVERS) {
     test('a year from the first goal to finishing it', async ({ app, page }, testInfo) => {
       test.slow();
       await app.launch({ today: '2027-01-02' });
-      await app.press('Emergency fund');
+      await app.pressButtons('Emergency fund');
       await app.fillFields({ 'Target amount': saver.target });
-      await app.press('Save', 'Set up monthly');
+      await app.pressButtons('Save', 'Set up monthly');
       await app.fillFields({ Amount: saver.payday, 'Day of the month': '25' });
-      await app.press('Save');
+      await app.pressButtons('Save');
       await app.expectText('Going by your schedule alone');
 
       for (let month = 1; month <= 12; month += 1) {
         await app.relaunch(`2027-${String(month).padStart(2, '0')}-28`);
-        await app.press(/^Emergency fund/);
+        await app.pressButtons(/^Emergency fund/);
         await app.addRecord('+ Expense', { Amount: saver.expense }, 'Food');
       }
       await page.screenshot({ path: testInfo.outputPath('detail.png') });
 
-      await app.press('Back');
+      await app.pressButtons('Back');
       await app.openTab('Calendar');
       await page.screenshot({ path: testInfo.outputPath('calendar.png') });
       await app.openTab('Reports');
-      await app.choose('Yearly');
+      await app.chooseOption('Yearly');
       await app.expectText(saver.yearTotals);
       await page.screenshot({ path: testInfo.outputPath('year.png') });
 
       await app.openTab('Goals');
-      await app.press(/^Emergency fund/, 'Goal menu', 'Correct balance');
+      await app.pressButtons(/^Emergency fund/, 'Goal menu', 'Correct balance');
       await app.fillFields({ 'What is really there': saver.correction });
-      await app.press('Save', 'Finish goal');
+      await app.pressButtons('Save', 'Finish goal');
       await expect(app.getControl('Record the purchase', 'switch')).toBeVisible();
-      await app.press('Finish goal');
+      await app.pressButtons('Finish goal');
       await app.expectText('This goal is archived');
-      await app.press('Back', 'Archived');
+      await app.pressButtons('Back', 'Archived');
       await app.expectText(saver.reached);
     });
   });

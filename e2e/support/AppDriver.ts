@@ -40,11 +40,11 @@ export class AppDriver {
     return this.page.getByRole(role, { name, exact: true }).last();
   }
 
-  async press(...names) {
+  async pressButtons(...names) {
     for (const name of names) await this.getControl(name).click();
   }
 
-  choose(name) {
+  chooseOption(name) {
     return this.getControl(name, 'radio').click();
   }
 
@@ -58,23 +58,23 @@ export class AppDriver {
   }
 
   async pickDate(label, day) {
-    await this.press(new RegExp(`^${label}.*: `));
+    await this.pressButtons(new RegExp(`^${label}.*: `));
     await this.dialog.locator('input').fill(day);
-    await this.press('Done');
+    await this.pressButtons('Done');
   }
 
   async pickCurrency(controlName, code) {
-    await this.press(controlName);
+    await this.pressButtons(controlName);
     await this.fillFields({ 'Search currencies': code });
-    await this.press(new RegExp(`^${code} · `));
+    await this.pressButtons(new RegExp(`^${code} · `));
   }
 
   /** Starts and ends on Goal Detail. */
   async addRecord(button, fields, category) {
-    await this.press(button);
+    await this.pressButtons(button);
     await this.fillFields(fields);
-    if (category) await this.choose(category);
-    await this.press('Save');
+    if (category) await this.chooseOption(category);
+    await this.pressButtons('Save');
     await expect(this.getControl(button)).toBeVisible();
   }
 
@@ -82,7 +82,7 @@ export class AppDriver {
   async downloadFile(controlName) {
     const [download] = await Promise.all([
       this.page.waitForEvent('download'),
-      this.press(controlName),
+      this.pressButtons(controlName),
     ]);
     return download.path();
   }
@@ -90,7 +90,7 @@ export class AppDriver {
   async chooseFile(path) {
     const [chooser] = await Promise.all([
       this.page.waitForEvent('filechooser'),
-      this.press('Choose a file'),
+      this.pressButtons('Choose a file'),
     ]);
     await chooser.setFiles(path);
   }

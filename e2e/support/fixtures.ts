@@ -8,18 +8,18 @@ export { expect };
 export const test = base.extend({
   serverUrl: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
-    async ({}, provide) => {
+    async ({}, provideFixture) => {
       const server = await serveWebExport();
-      await provide(server.url);
+      await provideFixture(server.url);
       server.close();
     },
     { scope: 'worker' },
   ],
 
-  baseURL: ({ serverUrl }, provide) => provide(serverUrl),
+  baseURL: ({ serverUrl }, provideFixture) => provideFixture(serverUrl),
 
   // A console error or a request to another host fails the test.
-  app: async ({ page, serverUrl }, provide) => {
+  app: async ({ page, serverUrl }, provideFixture) => {
     const problems = [];
     page.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
     page.on('pageerror', (error) => problems.push(error.stack));
@@ -30,7 +30,7 @@ export const test = base.extend({
         return route.abort();
       },
     );
-    await provide(new AppDriver(page));
+    await provideFixture(new AppDriver(page));
     expect(problems).toEqual([]);
   },
 });

@@ -124,3 +124,11 @@ export function normalizeModel(model) {
 export function cloneModel(model) {
   return JSON.parse(JSON.stringify(model));
 }
+
+export function removeWhere(model, listName, predicate) {
+  model[listName] = model[listName].filter((item) => !predicate(item));
+}
+
+export function listEntries(model) {
+  return [...model.records, ...model.rules, ...model.quickItems];
+}
