@@ -71,13 +71,15 @@ export function getWeekday(day: Day): number {
 }
 
 export function addMonths(month: Month, monthCount: number): Month {
-  const date = new Date(`${month}-01`);
-  date.setUTCMonth(date.getUTCMonth() + monthCount);
-  return getMonth(date.toISOString());
+  const monthIndex = getYear(month) * MONTHS_PER_YEAR + Number(month.slice(5)) - 1 + monthCount;
+  const year = String(Math.floor(monthIndex / MONTHS_PER_YEAR)).padStart(4, '0');
+  return `${year}-${String((monthIndex % MONTHS_PER_YEAR) + 1).padStart(2, '0')}`;
 }
 
 export function countDaysInMonth(month: Month): number {
-  return new Date(Date.UTC(getYear(month), Number(month.slice(5)), 0)).getUTCDate();
+  const year = getYear(month);
+  const monthNumber = Number(month.slice(5));
+  return (Date.UTC(year, monthNumber) - Date.UTC(year, monthNumber - 1)) / MS_PER_DAY;
 }
 
 /** A `dayOfMonth` past the end of `month` is clamped to its last day. */
@@ -106,10 +108,12 @@ export function listWeekdays(weekStart: WeekStart): number[] {
 
 /** Joins strings instead of formatting a Date per day, which would dominate a month's report. */
 export function listDays({ from, to }: DayRange): Day[] {
+  const firstMonth = getMonth(from);
+  const lastMonth = getMonth(to);
   const days: Day[] = [];
-  for (let month = getMonth(from); month <= getMonth(to); month = addMonths(month, 1)) {
-    const first = month === getMonth(from) ? getDayOfMonth(from) : 1;
-    const last = month === getMonth(to) ? getDayOfMonth(to) : countDaysInMonth(month);
+  for (let month = firstMonth; month <= lastMonth; month = addMonths(month, 1)) {
+    const first = month === firstMonth ? getDayOfMonth(from) : 1;
+    const last = month === lastMonth ? getDayOfMonth(to) : countDaysInMonth(month);
     for (const suffix of DAY_SUFFIXES.slice(first - 1, last)) days.push(month + suffix);
   }
   return days;

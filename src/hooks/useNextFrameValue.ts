@@ -7,7 +7,10 @@ import { useEffect, useState } from 'react';
 export function useNextFrameValue<Value>(value: Value, initialValue: Value): Value {
   const [delayedValue, setDelayedValue] = useState(initialValue);
   useEffect(() => {
-    const frame = requestAnimationFrame(() => setDelayedValue(value));
+    // The first callback still belongs to the frame that is about to be drawn.
+    let frame = requestAnimationFrame(() => {
+      frame = requestAnimationFrame(() => setDelayedValue(value));
+    });
     return () => cancelAnimationFrame(frame);
   }, [value]);
   return delayedValue;

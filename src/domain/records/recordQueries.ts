@@ -1,3 +1,6 @@
+import { bisectLeft, bisectRight } from 'd3-array';
+import { weakMapMemoize } from 'reselect';
+
 import { concatenateArrays } from '../collections';
 import { getMonth } from '../days';
 import type { DayRange, GoalRecord, Month, RecordsByMonth } from '../types';
@@ -6,17 +9,14 @@ import type { DayRange, GoalRecord, Month, RecordsByMonth } from '../types';
 export type RecordKey = Pick<GoalRecord, 'id' | 'date'>;
 
 /** Returns the months that have records, oldest first. */
-export function listMonths(recordsByMonth: RecordsByMonth): Month[] {
-  return Object.keys(recordsByMonth).sort();
-}
+export const listMonths = weakMapMemoize((recordsByMonth: RecordsByMonth): readonly Month[] =>
+  Object.keys(recordsByMonth).sort(),
+);
 
 /** Returns the months that have records and overlap `range`, oldest first. */
-export function listMonthsInRange(recordsByMonth: RecordsByMonth, range: DayRange): Month[] {
-  const firstMonth = getMonth(range.from);
-  const lastMonth = getMonth(range.to);
-  return Object.keys(recordsByMonth)
-    .filter((month) => month >= firstMonth && month <= lastMonth)
-    .sort();
+export function listMonthsInRange(recordsByMonth: RecordsByMonth, { from, to }: DayRange): Month[] {
+  const months = listMonths(recordsByMonth);
+  return months.slice(bisectLeft(months, getMonth(from)), bisectRight(months, getMonth(to)));
 }
 
 /** Returns every record, oldest first. */
@@ -35,7 +35,7 @@ export function filterRecords(
   limit: number = Infinity,
 ): GoalRecord[] {
   const matches: GoalRecord[] = [];
-  for (const month of listMonths(recordsByMonth).reverse()) {
+  for (const month of [...listMonths(recordsByMonth)].reverse()) {
     const records = recordsByMonth[month] ?? [];
     for (let index = records.length - 1; index >= 0; index -= 1) {
       const record = records[index] as GoalRecord;

@@ -9,12 +9,7 @@ import type { ImportContext, ImportGoal, ImportRow, RowProblem } from '../import
 import type { ColumnFormats } from './columnFormats';
 import { listAmountColumns, type ColumnMapping } from './columnMapping';
 import { getCell, type CsvRow } from './csvRows';
-import {
-  normalizeDateText,
-  parseNormalizedDate,
-  parseSerialDate,
-  type DateOrder,
-} from './dateText';
+import { parseDateCell, type DateOrder } from './dateText';
 import { parseRowAmount } from './rowAmount';
 import { findHeadingCurrency } from './vocabulary';
 
@@ -111,9 +106,7 @@ export class RowReader {
   }
 
   private parseDay(text: string, order: DateOrder): Day | RowProblem {
-    const day =
-      parseNormalizedDate(normalizeDateText(text, this.context.locale), order) ??
-      parseSerialDate(text);
+    const day = parseDateCell(text, order, this.context.locale);
     if (day === null) return { code: text === '' ? 'dayMissing' : 'dayInvalid', value: text };
     const code = checkRecordDay(day, this.context.today);
     return code ? { code, value: text } : day;

@@ -2,7 +2,7 @@ import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 import { weakMapMemoize } from 'reselect';
 
-import { addDays, listMonthsOfYear, toLocalDay } from '../../days';
+import { addDays, isValidDay, listMonthsOfYear, toLocalDay } from '../../days';
 import { formatDay } from '../../formatDay';
 import { normalizeNumerals } from '../../money/digits';
 import { foldText } from '../../search/foldText';
@@ -65,9 +65,14 @@ export function parseNormalizedDate(normalizedText: string, order: DateOrder): D
 }
 
 /** Reads the day number that a spreadsheet saves for a date cell without a date format. */
-export function parseSerialDate(text: string): Day | null {
+function parseSerialDate(text: string): Day | null {
   const serial = /^(\d{5})(?:[.,]\d+)?$/.exec(text)?.[1];
   return serial === undefined ? null : addDays(SPREADSHEET_EPOCH, Number(serial));
+}
+
+export function parseDateCell(text: string, order: DateOrder, locale: string): Day | null {
+  if (isValidDay(text)) return text;
+  return parseNormalizedDate(normalizeDateText(text, locale), order) ?? parseSerialDate(text);
 }
 
 export function dependsOnOrder(normalizedText: string): boolean {

@@ -7,22 +7,15 @@ import type { AppData, GoalRecord } from '../../types';
 import { labelGoals } from '../goalLabels';
 import { addFormulaGuard } from './formulaGuard';
 
-const BYTE_ORDER_MARK = '\ufeff';
-const HEADINGS = [
-  'Goal',
-  'Date',
-  'Type',
-  'Amount',
-  'Currency',
-  'Category',
-  'Memo',
-  'Kind',
-  'Goal target',
-];
+export const CSV_HEADER = '\ufeffGoal,Date,Type,Amount,Currency,Category,Memo,Kind,Goal target\r\n';
 
-/** NUL and U+FFFD would make the file read back as undecodable. */
+// Text that needs neither quotes nor a guard. Skipping Papa Parse for it makes export much faster.
+const PLAIN_TEXT_PATTERN = /^(?:\w[^",\r\n\0\ufeff\ufffd]*)?$/;
+
 function toTextCell(text: string): string {
-  return addFormulaGuard(text.replace(/[\0\ufffd]/g, '?'));
+  if (PLAIN_TEXT_PATTERN.test(text)) return text;
+  // NUL and U+FFFD would make the file read back as undecodable.
+  return Papa.unparse([[addFormulaGuard(text.replace(/[\0\ufffd]/g, '?'))]]);
 }
 
 export function* serializeCsv({ goals, categories, records }: AppData): Task<string> {
@@ -36,32 +29,26 @@ export function* serializeCsv({ goals, categories, records }: AppData): Task<str
     categories.map(({ id, name }) => [id, toTextCell(name)]),
   );
 
-  function toRow({
-    goalId,
-    date,
-    type,
-    amountMinor,
-    categoryId,
-    memo,
-    kind,
-  }: GoalRecord): string[] {
+  function toLine({ goalId, date, type, amountMinor, categoryId, memo, kind }: GoalRecord): string {
     const goal = goalsById.get(goalId);
     if (!goal) throw new RangeError(`No goal with id ${goalId}`);
     const amount = formatDecimal(amountMinor, goal.currency);
-    return [
+    const category = categoryNames.get(categoryId) ?? '';
+    const cells = [
       goal.name,
       date,
       type,
       amount,
       goal.currency,
-      categoryNames.get(categoryId) ?? '',
+      category,
       toTextCell(memo),
       kind,
       goal.target,
     ];
+    return `${cells.join(',')}\r\n`;
   }
 
-  const parts = [Papa.unparse([HEADINGS])];
-  yield* forEachBatch(listRecords(records), (batch) => parts.push(Papa.unparse(batch.map(toRow))));
-  return `${BYTE_ORDER_MARK}${parts.join('\r\n')}\r\n`;
+  const parts = [CSV_HEADER];
+  yield* forEachBatch(listRecords(records), (batch) => parts.push(batch.map(toLine).join('')));
+  return parts.join('');
 }
