@@ -79,8 +79,9 @@ test('touching the line shows the balance of the nearest point', async ({ app })
   await app.openTab('Reports');
   await app.chooseOption('Yearly');
   await app.pressButtons(/^Goal: /, 'Bike');
+  await app.expectText('Target: $500.00');
   await touchRightEdge(app.getControl(/^Balance over the year/, 'img'));
-  await app.expectText('January 2027 $27.66', 'Target: $500.00');
+  await app.expectText('January 2027 $27.66');
 });
 
 test('a legend row opens its records', async ({ app }) => {

@@ -1,3 +1,4 @@
+import { DURATIONS_MS } from '../src/constants/tokens';
 import { buildData, buildRecord, buildTwoGoals } from '../test/builders';
 import { expect, test } from './support/fixtures';
 
@@ -14,7 +15,9 @@ async function openSettings(
 }
 
 async function deleteAllData(app) {
-  await app.pressButtons(/^Delete all data,/, 'Delete all data', 'Delete everything', 'Dismiss');
+  await app.pressButtons(/^Delete all data,/, 'Delete all data', 'Delete everything');
+  await app.expectText('Choose a goal in the app');
+  await app.page.clock.runFor(DURATIONS_MS.toast);
 }
 
 async function startImport(app, path) {
@@ -26,7 +29,6 @@ async function startImport(app, path) {
 test('Delete all data asks twice and leaves no stored key', async ({ app, page }) => {
   await openSettings(app);
   await deleteAllData(app);
-  await app.expectText('Choose a goal in the app');
   expect(await page.evaluate(() => localStorage.length)).toBe(0);
 });
 

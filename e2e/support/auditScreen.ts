@@ -28,8 +28,6 @@ function waitForFrames(page) {
 export async function auditScreen({ page, screen, dialog }, name) {
   await waitForFrames(page);
   const isDialogOpen = await dialog.isVisible();
-  const root = isDialogOpen ? dialog : screen;
-  expect.soft(await root.evaluate(findLayoutProblems), `layout of ${name}`).toEqual([]);
 
   // axe checks contrast only for what is on screen.
   const viewport = page.viewportSize();
@@ -38,5 +36,10 @@ export async function auditScreen({ page, screen, dialog }, name) {
   const descriptions = violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
   expect.soft(descriptions, `axe on ${name}`).toEqual([]);
   await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
+
+  // The layout is checked last, by when deferred content has rendered.
   await page.setViewportSize(viewport);
+  await waitForFrames(page);
+  const root = isDialogOpen ? dialog : screen;
+  expect.soft(await root.evaluate(findLayoutProblems), `layout of ${name}`).toEqual([]);
 }
