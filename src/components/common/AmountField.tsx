@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import type { InputProps } from './Input';
 import { TextField } from './TextField';
 
-interface AmountFieldProps extends InputProps {
+export interface AmountFieldProps extends InputProps {
   currency: string;
 }
 

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AmountField } from '../../components/common/AmountField';
 import { AppText } from '../../components/common/AppText';
 import { FormField } from '../../components/common/FormField';
 import { FormScreen } from '../../components/common/FormScreen';
 import { SwitchRow } from '../../components/common/ListRow';
 import { CategoryField } from '../../components/records/CategoryField';
+import { EntryAmountField } from '../../components/records/EntryAmountField';
 import { MemoField } from '../../components/records/MemoField';
 import { requireAmount } from '../../domain/money/parseAmount';
 import {
@@ -64,16 +64,7 @@ export function FinishGoalScreen({ goal }: GoalRouteProps<'FinishGoal'>): ReactE
       </FormField>
       {showsPurchase && (
         <>
-          <FormField control={control} name="amount">
-            {(field) => (
-              <AmountField
-                {...field}
-                label={t('records.amount')}
-                currency={goal.currency}
-                variant="display"
-              />
-            )}
-          </FormField>
+          <EntryAmountField currency={goal.currency} variant="display" />
           <CategoryField />
           <MemoField />
         </>

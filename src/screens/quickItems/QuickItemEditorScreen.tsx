@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AmountField } from '../../components/common/AmountField';
 import { FormField } from '../../components/common/FormField';
 import { FormScreen } from '../../components/common/FormScreen';
 import { TextField } from '../../components/common/TextField';
 import { CategoryField } from '../../components/records/CategoryField';
+import { EntryAmountField } from '../../components/records/EntryAmountField';
 import { TypeField } from '../../components/records/TypeField';
 import { requireAmount } from '../../domain/money/parseAmount';
 import {
@@ -67,9 +67,7 @@ export function QuickItemEditorScreen({
           />
         )}
       </FormField>
-      <FormField control={control} name="amount">
-        {(field) => <AmountField {...field} label={t('records.amount')} currency={goal.currency} />}
-      </FormField>
+      <EntryAmountField currency={goal.currency} />
       <CategoryField />
     </FormScreen>
   );

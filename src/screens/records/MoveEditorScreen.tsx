@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AmountField } from '../../components/common/AmountField';
 import { EmptyState } from '../../components/common/EmptyState';
 import { FormField } from '../../components/common/FormField';
 import { FormScreen } from '../../components/common/FormScreen';
@@ -9,6 +8,7 @@ import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { SelectField } from '../../components/common/SelectField';
 import { toGoalOption } from '../../components/goals/goalOptions';
+import { EntryAmountField } from '../../components/records/EntryAmountField';
 import { MemoField } from '../../components/records/MemoField';
 import { RecordDateField } from '../../components/records/RecordDateField';
 import { listSelectableGoals } from '../../domain/goals/goal';
@@ -95,17 +95,7 @@ export function MoveEditorScreen({ goal, route }: GoalRouteProps<'MoveEditor'>):
         }
       }
     >
-      <FormField control={control} name="amount">
-        {(field) => (
-          <AmountField
-            {...field}
-            label={t('records.amount')}
-            currency={currency}
-            variant="display"
-            autoFocus={!move}
-          />
-        )}
-      </FormField>
+      <EntryAmountField currency={currency} variant="display" autoFocus={!move} />
       <FormField control={control} name="goalId">
         {(field) => <SelectField {...field} label={t('moves.from')} options={goalOptions} />}
       </FormField>

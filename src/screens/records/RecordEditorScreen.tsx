@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AmountField } from '../../components/common/AmountField';
 import { Deferred } from '../../components/common/Deferred';
 import { FormField } from '../../components/common/FormField';
 import { FormScreen } from '../../components/common/FormScreen';
 import { SelectField } from '../../components/common/SelectField';
 import { toGoalOption } from '../../components/goals/goalOptions';
 import { CategoryField } from '../../components/records/CategoryField';
+import { EntryAmountField } from '../../components/records/EntryAmountField';
 import { MemoField } from '../../components/records/MemoField';
 import { RecordDateField } from '../../components/records/RecordDateField';
 import { TypeField } from '../../components/records/TypeField';
@@ -77,17 +77,7 @@ export function RecordEditorScreen({ goal, route }: GoalRouteProps<'RecordEditor
       }
     >
       <TypeField />
-      <FormField control={control} name="amount">
-        {(field) => (
-          <AmountField
-            {...field}
-            label={t('records.amount')}
-            currency={currency}
-            variant="display"
-            autoFocus={!record}
-          />
-        )}
-      </FormField>
+      <EntryAmountField currency={currency} variant="display" autoFocus={!record} />
       <RecordDateField />
       <Deferred>
         {goalOptions.length > 1 && (

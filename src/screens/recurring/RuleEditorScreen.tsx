@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AmountField } from '../../components/common/AmountField';
 import { AppText } from '../../components/common/AppText';
 import { FieldFrame } from '../../components/common/FieldFrame';
 import { FormField } from '../../components/common/FormField';
@@ -10,6 +9,7 @@ import { FormScreen } from '../../components/common/FormScreen';
 import { SwitchRow } from '../../components/common/ListRow';
 import { Notice } from '../../components/common/Notice';
 import { CategoryField } from '../../components/records/CategoryField';
+import { EntryAmountField } from '../../components/records/EntryAmountField';
 import { MemoField } from '../../components/records/MemoField';
 import { TypeField } from '../../components/records/TypeField';
 import { ScheduleFields } from '../../components/recurring/ScheduleFields';
@@ -80,16 +80,7 @@ export function RuleEditorScreen({ goal, route }: GoalRouteProps<'RuleEditor'>):
         </AppText>
       )}
       <TypeField />
-      <FormField control={control} name="amount">
-        {(field) => (
-          <AmountField
-            {...field}
-            label={t('records.amount')}
-            currency={goal.currency}
-            variant="display"
-          />
-        )}
-      </FormField>
+      <EntryAmountField currency={goal.currency} variant="display" />
       <ScheduleFields />
       {preview && (
         <FieldFrame label={t('rules.nextDates')}>
