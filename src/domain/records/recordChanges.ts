@@ -1,3 +1,5 @@
+import { bisector } from 'd3-array';
+
 import { groupBy } from '../collections';
 import { getMonth } from '../days';
 import type { GoalRecord, RecordsByMonth } from '../types';
@@ -9,16 +11,7 @@ export interface RecordChanges {
   added?: readonly GoalRecord[];
 }
 
-function findInsertionIndex(sorted: readonly GoalRecord[], record: GoalRecord): number {
-  let low = 0;
-  let high = sorted.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (compareRecords(sorted[middle] as GoalRecord, record) < 0) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
+const findInsertionIndex = bisector(compareRecords).left;
 
 /** Returns a sorted copy of one month's `records` without `removedIds` and with `added`. */
 export function patchMonth(
